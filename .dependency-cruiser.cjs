@@ -1,0 +1,53 @@
+const tests = '(\\.test\\.|/testing/)';
+const ground = 'src/core/(database/|links/|text/|[^/]+$)';
+
+/** Code under `from` may import, of the project's own files, only those that match `allowed`. */
+const only = (name, from, allowed) => ({
+  name,
+  severity: 'error',
+  from: { path: `^${from}`, pathNot: tests },
+  to: { path: '^(src|server|gazetteer|scripts|bench|e2e)/', pathNot: allowed.map((path) => `^${path}`) },
+});
+
+module.exports = {
+  forbidden: [
+    { name: 'no-cycles', severity: 'error', from: {}, to: { circular: true } },
+    only('the-ground-stands-alone', ground, [ground]),
+    only('a-subject-imports-only-the-ground', 'src/core/(?!commands/)([^/]+)/', [ground, 'src/core/$1/']),
+    only('the-core-stands-alone', 'src/core/', ['src/core/']),
+    only('platform-imports-the-core', 'src/platform/', ['src/core/', 'src/platform/']),
+    only('queries-import-the-core', 'src/queries/', ['src/core/', 'src/queries/']),
+    only('ui-knows-nothing-of-the-core', 'src/ui/', ['src/ui/']),
+    only('i18n-stands-alone', 'src/i18n/', ['src/i18n/']),
+    only('screens', 'src/screens/', ['src/(screens|ui|i18n|queries|core)/']),
+    only('server-imports-the-core', 'server/', ['server/', 'src/core/']),
+    only('gazetteer-imports-the-core', 'gazetteer/', ['gazetteer/', 'src/core/', 'src/platform/node/']),
+    {
+      name: 'screens-reach-stored-data-through-queries',
+      severity: 'error',
+      from: { path: '^src/screens/', pathNot: tests },
+      to: { path: '^src/core/(commands|database)/', dependencyTypesNot: ['type-only'] },
+    },
+    {
+      name: 'the-core-has-no-host',
+      severity: 'error',
+      from: { path: '^src/core/', pathNot: tests },
+      to: { path: 'node_modules/(@?react[^/]*)/' },
+    },
+    {
+      name: 'the-app-has-no-node',
+      severity: 'error',
+      from: { path: '^src/', pathNot: [tests, '^src/platform/node/'] },
+      to: { dependencyTypes: ['core'] },
+    },
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    tsPreCompilationDeps: true,
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      extensions: ['.ts', '.tsx', '.native.ts', '.native.tsx', '.js', '.json'],
+    },
+  },
+};

@@ -1,0 +1,60 @@
+/** The words and limits that every subject of the core shares. */
+
+export const LIMITS = {
+  title: 200,
+  note: 2000,
+  description: 10_000,
+  shopName: 200,
+  address: 300,
+  url: 8192,
+  images: 10,
+  genreName: 30,
+  tagName: 30,
+  planName: 60,
+  linksPerBatch: 20,
+  freeItems: 30,
+} as const;
+
+/** A local calendar date, `YYYY-MM-DD`, which no time zone shifts. */
+export type Day = string;
+
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+/** WGS-84 degrees. */
+export interface Point {
+  lat: number;
+  lng: number;
+}
+
+/** `west` is greater than `east` when the box crosses the antimeridian. */
+export interface Bounds {
+  south: number;
+  west: number;
+  north: number;
+  east: number;
+}
+
+/**
+ * What a pin stands for, from the most exact to the least: the place itself, a numbered block (chome), a station
+ * near it, its town or neighbourhood, where a map link was centred, its city, its prefecture or state.
+ */
+export const PRECISIONS = ['exact', 'block', 'station', 'town', 'view', 'city', 'region'] as const;
+export type Precision = (typeof PRECISIONS)[number];
+
+export interface Pin extends Point {
+  precision: Precision;
+}
+
+/** What a page, a map link or an imported file says outright about a place. */
+export interface StatedPlace {
+  name?: string;
+  address?: string;
+  pin?: Pin;
+}
+
+export type SourceKind = 'instagram' | 'x' | 'tiktok' | 'youtube' | 'shop' | 'web';
+
+/** The built-in genres, by their stored English names. Screens show them translated. */
+export const BUILT_IN_GENRES = ['Cooking', 'Food', 'Travel', 'Animals', 'Fashion', 'Other'] as const;
+export type BuiltInGenre = (typeof BUILT_IN_GENRES)[number];

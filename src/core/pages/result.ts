@@ -1,0 +1,29 @@
+import type { StatedPlace } from '../model';
+
+/** What a link shows, ready for a card. Every text is within its limit in `LIMITS`. */
+export interface Preview {
+  /** Null when the link has none of its own, such as a map link to a bare point. */
+  title: string | null;
+  description: string;
+  /** Absolute http(s) addresses, the best first. */
+  imageUrls: string[];
+  place: StatedPlace | null;
+}
+
+export type FetchProblem =
+  /** A login, consent or robot-check page stood in the way. */
+  | 'wall'
+  | 'timeout'
+  | 'network'
+  /** The site answered 429 or 5xx. */
+  | 'busy'
+  | 'not-found'
+  /** Any other refusal, a private address among them. */
+  | 'refused'
+  | 'too-large'
+  | 'too-many-redirects'
+  /** Neither a page with a title, a picture nor a PDF. */
+  | 'unreadable';
+
+/** `resolvedUrl` is where a short link led, never a wall's own address; otherwise it is the link that was asked for. */
+export type FetchResult = { resolvedUrl: string } & ({ preview: Preview } | { problem: FetchProblem });

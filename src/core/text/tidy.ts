@@ -1,0 +1,14 @@
+/** One line, with single spaces and none at the ends. */
+export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** At most `limit` UTF-16 units, ending in an ellipsis if anything was cut, and never in half a character. */
+export function shorten(text: string, limit: number): string {
+  if (text.length <= limit) return text;
+  return `${text
+    .slice(0, limit - 1)
+    .replace(/[\ud800-\udbff]$/, '')
+    .trimEnd()}…`;
+}
+
+/** A tag as it is stored: of ordinary width, in lower case, with no leading #. Tags are the same if they fold alike. */
+export const tagName = (typed: string): string => oneLine(typed.normalize('NFKC').replace(/^[#\s]+/, '')).toLowerCase();
