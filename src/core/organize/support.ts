@@ -4,7 +4,7 @@ import type { OrganizeReply, OrganizeRequest, ReplyPlace } from './contract';
 
 /** A number, a word of an alphabet that spaces its words, or one character of any other script. */
 const WORD = /\d+|[a-z\u00df-\u00f6\u00f8-\u052f]+|[\p{L}\p{M}]/gu;
-const HANDLE = /[@#][\w.]+/g;
+const HANDLE = /[@#][\w.]{1,60}/g;
 /** Shorter names turn up inside handles by chance. */
 const SHORTEST_IN_HANDLE = 4;
 
@@ -16,15 +16,18 @@ const SPELLINGS = new Map(
 );
 
 const KANJI_DIGITS = '一二三四五六七八九';
-const KANJI_NUMBER = /([二三四五六七八九]?十)?([一二三四五六七八九])?(?=丁目|番|号)/g;
+const KANJI_NUMBER = /([二三四五六七八九]?十)?([一二三四五六七八九])?(?=丁目|番|号|条)/g;
 const NUMBER_JOINT = /(\d) ?(?:[-‐-―−ーの]|丁目|番地?|-? ?chome[ -]?)[ -]?(?=\d)/g;
 const NUMBER_END = /(\d)(?:丁目|番地?|号|[ -]?chome|(?:st|nd|rd|th)\b)/g;
 const NUMBERS = /\d+(?:-\d+)*/g;
-const POSTCODE = /(〒 ?\d{3}-?\d{4}|\b\d{3}-\d{4}\b|\b\d{5}(?:-\d{4})?\b(?= *(?:,|$)))/;
+/** Japanese; five digits after a state or before a town; British. */
+const POSTCODE =
+  /(〒 ?\d{3}-?\d{4}|\b\d{3}-\d{4}\b|\b\d{5}(?:-\d{4})?\b(?= *(?:,|$))|(?<=, ?)\d{5}\b|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b)/;
 const JAPANESE_AREA = /^[一-龠]{2,3}?[都道府県]|[ぁ-ヶ一-龠]{1,5}?[市区郡]|.+/g;
 const AREA_KIND = /[都道府県市区郡]$|[- ](?:ku|shi|ken|city|ward|prefecture)$/;
 const WIDEST_FIRST = /[ぁ-ヶ一-龠가-힣]/;
 const BRANCH = /(?:店|branch)$/;
+const MOST_BRANCH_WORDS = 3;
 
 const digit = (kanji: string | undefined): number => (kanji ? KANJI_DIGITS.indexOf(kanji) + 1 : 0);
 
@@ -34,6 +37,7 @@ function plain(text: string): string {
     .replace(KANJI_NUMBER, (all, tens?: string, ones?: string) =>
       all ? String((tens ? digit(tens[0]) || 1 : 0) * 10 + digit(ones)) : '',
     )
+    .replace(/stra(?:ß|ss)e\b/g, 'str')
     .replace(NUMBER_JOINT, '$1-')
     .replace(NUMBER_END, '$1 ')
     .replace(/\b(\d{3})-(\d{4})\b/g, '$1$2');
@@ -81,21 +85,22 @@ function hasName(post: Post, name: string): boolean {
   const isBranch = BRANCH.test(text);
   const parts = text.replace(BRANCH, '').trim().split(' ');
   // One word and a place, as in "Coffee Shibuya", can be put together from any post.
-  const shortestBrand = isBranch ? 1 : 2;
+  const shortestBrand = Math.max(isBranch ? 1 : 2, parts.length - MOST_BRANCH_WORDS);
   return parts.some(
     (_, cut) =>
       cut >= shortestBrand && post.says(parts.slice(0, cut).join(' ')) && post.says(parts.slice(cut).join(' ')),
   );
 }
 
+/** A street and its number stand together in the post. A Japanese block number may come before or after. */
 function hasAddressPart(post: Post, part: string): boolean {
   const text = plain(part).trim();
-  const names = text.split(NUMBERS).filter((name) => words(name).length > 0);
   const numbers = text.match(NUMBERS) ?? [];
-  return (
-    names.length + numbers.length > 0 &&
-    numbers.every((number) => post.numbers(number)) &&
-    names.every((name) => post.says(name) || post.says(name.trim().replace(AREA_KIND, '')))
+  if (!numbers.every((number) => post.numbers(number))) return false;
+  const block = numbers.find((number) => number.includes('-')) ?? '';
+  const street = text.replace(block, '');
+  return [text, text.replace(AREA_KIND, ''), `${block} ${street}`, `${street} ${block}`].some((spelling) =>
+    post.says(spelling),
   );
 }
 
@@ -117,12 +122,14 @@ function supportedAddress(post: Post, address: string): string | null {
 
   if (narrowest === undefined) return null;
   if (added.length === 0) return address;
-  if (added.some((part) => part === narrowest || (named.includes(part) && /\d/.test(part)))) return null;
-  return parts
+  if (added.some((part) => part === narrowest || (named.includes(part) && /\d/.test(plain(part))))) return null;
+  const rest = parts
     .filter((part) => !added.includes(part))
     .join('')
     .replace(/ ?,[, ]*/g, ', ')
     .replace(/^[,、 ]+|[,、 ]+$/g, '');
+  // What is left may read in the other order, and so have another narrowest part.
+  return supportedAddress(post, rest);
 }
 
 /** The reply without the names and addresses that the request's text does not support. */
