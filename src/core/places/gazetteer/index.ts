@@ -1,0 +1,47 @@
+import type { Bounds, Point } from '../../model';
+import type { SqlConnection } from '../../ports';
+import { locate } from './geocode';
+import { labelsIn } from './labels';
+import { describe } from './naming';
+import type { GeocodedPlace, Language, MapLabel } from './results';
+import { search } from './search';
+import { hasJapaneseScript } from './spelling';
+
+export type { GeocodedPlace, MapLabel };
+
+export interface Geocoder {
+  /** Null if the text is no address, or could be any of several places. Rejects if the gazetteer cannot be opened. */
+  geocode(address: string): Promise<GeocodedPlace | null>;
+}
+
+export interface Gazetteer extends Geocoder {
+  /** Up to eight places whose name begins as typed, or that the text is the address of. */
+  search(typed: string, language: Language, near?: Point): Promise<GeocodedPlace[]>;
+  /** The names worth drawing on a map of `bounds` at a MapLibre zoom. */
+  labelsIn(bounds: Bounds, zoom: number, language: Language): Promise<MapLabel[]>;
+}
+
+export function createGazetteer(open: () => Promise<SqlConnection>): Gazetteer {
+  let opening: Promise<SqlConnection> | undefined;
+
+  const file: Pick<SqlConnection, 'execute'> = {
+    async execute(sql, parameters) {
+      opening ??= open().catch((error: unknown) => {
+        opening = undefined;
+        throw error;
+      });
+      return (await opening).execute(sql, parameters);
+    },
+  };
+
+  return {
+    async geocode(address) {
+      const found = await locate(file, address);
+      if (!found) return null;
+      const [described] = await describe(file, [found], hasJapaneseScript(address) ? 'ja' : 'en');
+      return described ?? null;
+    },
+    search: (typed, language, near) => search(file, typed, language, near),
+    labelsIn: (bounds, zoom, language) => labelsIn(file, bounds, zoom, language),
+  };
+}

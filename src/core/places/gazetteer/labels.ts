@@ -1,0 +1,38 @@
+import type { Bounds } from '../../model';
+import { nameColumn } from './naming';
+import { pointOf, type GazetteerFile } from './places';
+import type { Language, MapLabel } from './results';
+import { KINDS, UNITS_PER_DEGREE } from './schema';
+
+const MOST_LABELS = 80;
+/** Every label has appeared by this zoom. */
+export const LAST_LABEL_ZOOM = 14;
+
+export async function labelsIn(
+  file: GazetteerFile,
+  { south, west, north, east }: Bounds,
+  zoom: number,
+  language: Language,
+): Promise<MapLabel[]> {
+  const zooms = Array.from({ length: Math.max(0, Math.min(Math.floor(zoom), LAST_LABEL_ZOOM)) + 1 }, (_, at) => at);
+  // Measuring eastwards from the western edge holds across the antimeridian, and on a map that has wrapped around.
+  const width = east < west ? east - west + 360 : east - west;
+  const westEdge = (((west % 360) + 360) % 360) - 720;
+  const rows = await file.execute(
+    `SELECT ${nameColumn(language)} AS name, kind, shown.lat, shown.lng FROM (
+       SELECT zoom, lat, lng, place FROM labels
+       WHERE zoom IN (SELECT value FROM json_each(?)) AND lat BETWEEN ? AND ? AND (lng - ?) % ${360 * UNITS_PER_DEGREE} <= ?
+       ORDER BY zoom, place LIMIT ${MOST_LABELS}
+     ) shown CROSS JOIN places ON id = place ORDER BY zoom, place`,
+    [
+      JSON.stringify(zooms),
+      ...[south, north, westEdge, width].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
+    ],
+  );
+  return rows.map((row, rank) => ({
+    ...pointOf(row),
+    name: String(row.name),
+    kind: KINDS[Number(row.kind)] === 'station' ? 'station' : 'city',
+    rank,
+  }));
+}

@@ -1,0 +1,91 @@
+/** Reads places from the file. Lists are bound as JSON, so that each statement is prepared once. */
+import { getDistance } from 'geolib';
+import type { Point } from '../../model';
+import type { SqlConnection, SqlRow } from '../../ports';
+import { FIRST_TOWN, FORMS, KINDS, UNITS_PER_DEGREE, type Form, type Kind } from './schema';
+
+export type GazetteerFile = Pick<SqlConnection, 'execute'>;
+export type IdRange = [first: number, last: number];
+
+export interface Place extends Point {
+  id: number;
+  kind: Kind;
+  /** The places that it lies in, from the nearest out. */
+  within: number[];
+  /** False if its point is only that of the area it lies in. */
+  located: boolean;
+  /** Its population, or for a town its municipality's. */
+  fame: number;
+  detail: string;
+  reachKm: number;
+  towns: IdRange | null;
+}
+
+export interface NamedPlace {
+  key: string;
+  form: Form;
+  place: Place;
+}
+
+export const PLACE_COLUMNS = `p.id, p.kind, p.parent, a.parent AS second, b.parent AS third, c.parent AS fourth,
+  p.lat IS NOT NULL AS located, coalesce(p.lat, a.lat, b.lat) AS lat, coalesce(p.lng, a.lng, b.lng) AS lng,
+  iif(p.id < ${FIRST_TOWN}, p.fame, a.fame) AS fame, p.detail, reach, first_town, last_town`;
+
+/** Follows a table or subquery `n` that has a `place` column. */
+export const PLACE_JOINS = `CROSS JOIN places p ON p.id = n.place LEFT JOIN places a ON a.id = p.parent
+  LEFT JOIN places b ON b.id = a.parent LEFT JOIN places c ON c.id = b.parent LEFT JOIN areas ON areas.place = p.id`;
+
+export const pointOf = (row: SqlRow): Point => ({
+  lat: Number(row.lat) / UNITS_PER_DEGREE,
+  lng: Number(row.lng) / UNITS_PER_DEGREE,
+});
+
+export const kmBetween = (a: Point, b: Point): number => getDistance(a, b) / 1000;
+
+export const isAbroad = ({ kind }: Place): boolean => kind === 'city' || kind === 'region' || kind === 'country';
+
+function placeOf(row: SqlRow): Place {
+  return {
+    id: Number(row.id),
+    kind: KINDS[Number(row.kind)] as Kind,
+    within: [row.parent, row.second, row.third, row.fourth].filter((id) => typeof id === 'number'),
+    ...pointOf(row),
+    located: row.located === 1,
+    fame: Number(row.fame),
+    detail: String(row.detail ?? ''),
+    reachKm: Number(row.reach),
+    towns: row.first_town === null ? null : [Number(row.first_town), Number(row.last_town)],
+  };
+}
+
+export const namedPlaceOf = (row: SqlRow): NamedPlace => ({
+  key: String(row.key),
+  form: FORMS[Number(row.form)] as Form,
+  place: placeOf(row),
+});
+
+/** Every place stored under one of the keys with an id in one of the ranges. */
+export async function placesNamed(file: GazetteerFile, keys: string[], ranges: IdRange[]): Promise<NamedPlace[]> {
+  if (keys.length === 0) return [];
+  const rows = await file.execute(
+    `SELECT n.key, n.form, ${PLACE_COLUMNS} FROM json_each(?) ids CROSS JOIN json_each(?) wanted
+     CROSS JOIN names n ON n.key = wanted.value AND n.place BETWEEN ids.value ->> 0 AND ids.value ->> 1 ${PLACE_JOINS}`,
+    [JSON.stringify(ranges), JSON.stringify(keys)],
+  );
+  return rows.map(namedPlaceOf);
+}
+
+export async function placesWithPostcode(file: GazetteerFile, code: number): Promise<Place[]> {
+  const rows = await file.execute(`SELECT ${PLACE_COLUMNS} FROM postcodes n ${PLACE_JOINS} WHERE n.code = ?`, [code]);
+  return rows.map(placeOf);
+}
+
+/** The middle of a ZIP code of the United States, and its state. */
+export async function zipArea(file: GazetteerFile, code: number): Promise<{ point: Point; state: Place } | null> {
+  const [row] = await file.execute(
+    `SELECT n.lat AS zip_lat, n.lng AS zip_lng, ${PLACE_COLUMNS}
+     FROM (SELECT region AS place, lat, lng FROM zips WHERE code = ?) n ${PLACE_JOINS}`,
+    [code],
+  );
+  return row ? { point: pointOf({ lat: row.zip_lat ?? 0, lng: row.zip_lng ?? 0 }), state: placeOf(row) } : null;
+}
