@@ -2,11 +2,9 @@ import type { Bounds } from '../../model';
 import { nameColumn } from './naming';
 import { pointOf, type GazetteerFile } from './places';
 import type { Language, MapLabel } from './results';
-import { KINDS, UNITS_PER_DEGREE } from './schema';
+import { KINDS, LAST_LABEL_ZOOM, UNITS_PER_DEGREE } from './schema';
 
 const MOST_LABELS = 80;
-/** Every label has appeared by this zoom. */
-export const LAST_LABEL_ZOOM = 14;
 
 export async function labelsIn(
   file: GazetteerFile,

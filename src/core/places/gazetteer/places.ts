@@ -53,7 +53,7 @@ function placeOf(row: SqlRow): Place {
     located: row.located === 1,
     fame: Number(row.fame),
     detail: String(row.detail ?? ''),
-    reachKm: Number(row.reach),
+    reachKm: Number(row.reach ?? Infinity),
     towns: row.first_town === null ? null : [Number(row.first_town), Number(row.last_town)],
   };
 }

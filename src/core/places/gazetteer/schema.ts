@@ -27,6 +27,9 @@ export const UNITS_PER_DEGREE = 10_000;
  */
 export const FIRST_TOWN = 300_000;
 
+/** Every label has appeared by this zoom. */
+export const LAST_LABEL_ZOOM = 14;
+
 /** A town's chome (named by number) or hamlet (named by key), and how many units north and east of the town it is. */
 export type TownPart = [name: string, north: number, east: number];
 

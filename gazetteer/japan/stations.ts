@@ -1,0 +1,79 @@
+import { createRequire } from 'node:module';
+import type { Point } from '../../src/core/model';
+import { kmBetween } from '../../src/core/places/gazetteer/places';
+import { nameKey } from '../../src/core/places/gazetteer/words';
+import { addKeys, ancestorsOf, isLocated, newEntry, type Entry, type LocatedEntry } from '../entry';
+import { indexByPoint } from '../geometry';
+import type { Reader } from './readings';
+import { kanaKey, signName } from './romaji';
+import { stationReader } from './station-readings';
+import type { Town } from './towns';
+
+interface Stop {
+  name: string;
+  point: Point;
+  lines: number;
+}
+
+const SAME_STATION_KM = 1;
+const OPERATOR =
+  /^(?:JR|地下鉄|京急|京成|京王|小田急|東武|西武|名鉄|近鉄|阪急|阪神|京阪|南海|山陽|西鉄|広電|電鉄)(?=..)/;
+
+/** Only the Japanese name and the point are read: the package's other fields came from Google, and may not be stored. */
+function readStops(): Stop[] {
+  const { stations } = createRequire(import.meta.url)('japan-train-data') as {
+    stations: { name: { ja: string }; location: Point }[];
+  };
+  const stops = new Map<string, Stop[]>();
+  for (const {
+    name: { ja },
+    location: { lat, lng },
+  } of stations) {
+    const [name, point] = [ja.normalize('NFKC'), { lat, lng }];
+    const namesakes = stops.get(nameKey(name)) ?? [];
+    const same = namesakes.find((stop) => kmBetween(stop.point, point) < SAME_STATION_KM);
+    if (same) same.lines++;
+    else stops.set(nameKey(name), [...namesakes, { name, point, lines: 1 }]);
+  }
+  return [...stops.values()].flat();
+}
+
+/** A town with no point takes that of the station named after it, unless another town nearby has the name too. */
+function placeTownsByStops(towns: Town[], stops: Stop[]): void {
+  const byKey = Map.groupBy(towns, ({ ja = '' }) => nameKey(ja).replace(/(?<=..)町$/, ''));
+  for (const { name, point } of stops) {
+    const key = nameKey(name.replace(OPERATOR, '')).replace(/(?<=..)(?:町|\d+丁目)$/, '');
+    const distance = (town: Town): number => kmBetween(ancestorsOf(town).find(isLocated)?.point ?? point, point);
+    const [town, other] = byKey.get(key)?.filter((namesake) => distance(namesake) < 20) ?? [];
+    if (town && !other && distance(town) < 12) town.point ??= point;
+  }
+}
+
+export function readStations(areas: Entry[], towns: Town[], read: Reader): LocatedEntry[] {
+  const stops = readStops();
+  placeTownsByStops(towns, stops);
+  const readingsOf = stationReader(towns, read);
+  const stopsNear = indexByPoint(stops);
+  const townsNear = indexByPoint(towns.filter(isLocated));
+  const areasNear = indexByPoint(areas.filter(({ kind }) => kind !== 'prefecture').filter(isLocated));
+
+  /** The nearest town tells the municipality. A municipality's own point is good only for the prefecture. */
+  function areaAt(point: Point): Entry | undefined {
+    const [town] = townsNear(point, 0.8);
+    if (town) return town.parent;
+    const nearest = townsNear(point, 3)[0] ?? areasNear(point, 10)[0] ?? areasNear(point, 80)[0];
+    return nearest && ancestorsOf(nearest).find(({ kind }) => kind === 'prefecture');
+  }
+
+  return stops.map(({ name, point, lines }) => {
+    const [ja = name, aside = ''] = name.split(/駅?[(〈]|[)〉]/);
+    const readings = readingsOf(ja, point);
+    // Lines that meet in a dense network are the best sign of how many people use a station.
+    const fame = Math.round(lines * (stopsNear(point, 15).length + 5) * 100);
+    const station = newEntry({ kind: 'station', parent: areaAt(point), ja, en: signName(readings[0] ?? ja), fame });
+    const plain = ja.replace(OPERATOR, '');
+    addKeys(station, 'full', [nameKey(ja), nameKey(name), kanaKey(readings[0] ?? '')]);
+    addKeys(station, 'other', [...readings.map(kanaKey), nameKey(plain), aside.length > 1 ? nameKey(aside) : '']);
+    return { ...station, point };
+  });
+}

@@ -1,0 +1,67 @@
+import { DatabaseSync } from 'node:sqlite';
+import type { Point } from '../src/core/model';
+import { FIRST_TOWN, FORMS, KINDS, TABLES, UNITS_PER_DEGREE } from '../src/core/places/gazetteer/schema';
+import type { SqlValue } from '../src/core/ports';
+import { readCountries } from './countries';
+import { ancestorsOf, type Entry } from './entry';
+import { readGeoNames } from './geonames';
+import { readJapan } from './japan';
+import type { GeoloniaArea } from './japan/geolonia';
+import { labelZooms } from './labels';
+import { readWorld, type Zip } from './world';
+
+type Rows = Record<keyof typeof TABLES, SqlValue[][]>;
+
+const units = (point?: Point): SqlValue[] =>
+  point ? [point.lat, point.lng].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)) : [null, null];
+
+function rowsOf(entries: Entry[], zips: Zip[]): Rows {
+  const towns = entries.filter(({ kind }) => kind === 'town');
+  const others = entries.filter(({ kind }) => kind !== 'town').sort((a, b) => b.fame - a.fame);
+  if (others.length >= FIRST_TOWN) throw new Error(`${others.length} places do not fit below FIRST_TOWN.`);
+  const ids = new Map([
+    ...others.map((entry, at) => [entry, at + 1] as const),
+    ...towns.map((entry, at) => [entry, FIRST_TOWN + at] as const),
+  ]);
+  const idOf = (entry?: Entry): SqlValue => (entry && ids.get(entry)) ?? null;
+
+  const townRanges = new Map<Entry, SqlValue[]>();
+  for (const town of towns) {
+    for (const area of ancestorsOf(town)) townRanges.set(area, [townRanges.get(area)?.[0] ?? idOf(town), idOf(town)]);
+  }
+
+  const all = [...ids];
+  return {
+    places: all.map(([{ kind, parent, en, ja, point, fame, detail }, id]) => [
+      ...[id, KINDS.indexOf(kind), idOf(parent), en, ja ?? null],
+      ...[...units(point), fame, detail ?? null],
+    ]),
+    areas: all.flatMap(([entry, id]) =>
+      entry.reachKm === undefined ? [] : [[id, entry.reachKm, ...(townRanges.get(entry) ?? [null, null])]],
+    ),
+    names: all.flatMap(([{ keys }, id]) => [...keys].map(([key, form]) => [key, id, FORMS.indexOf(form)])),
+    postcodes: all.flatMap(([{ postcodes = [] }, id]) => [...postcodes].map((code) => [code, id])),
+    zips: zips.map(({ code, state, point }) => [code, idOf(state), ...units(point)]),
+    labels: [...labelZooms(others)].map(([entry, zoom]) => [zoom, ...units(entry.point), idOf(entry)]),
+  };
+}
+
+/** Writes a new place database at `path`. The same sources always give the same bytes. */
+export async function writeGazetteer(path: string, geolonia: GeoloniaArea[]): Promise<void> {
+  const geoNames = readGeoNames();
+  const countries = readCountries();
+  const world = readWorld(geoNames, countries);
+  const japan = await readJapan(countries.get('JP') as Entry, geoNames, geolonia);
+  const tables = rowsOf([...countries.values(), ...japan, ...world.entries], world.zips);
+
+  const database = new DatabaseSync(':memory:');
+  database.exec('BEGIN');
+  for (const [table, rows] of Object.entries(tables)) {
+    database.exec(`CREATE TABLE ${table} ${TABLES[table as keyof Rows]}`);
+    const insert = database.prepare(`INSERT INTO ${table} VALUES (${rows[0]?.map(() => '?').join()})`);
+    for (const row of rows) insert.run(...row);
+  }
+  database.exec('COMMIT');
+  database.prepare('VACUUM INTO ?').run(path);
+  database.close();
+}
