@@ -1,0 +1,42 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FAF5EC" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1C1815" />
+    <title>Saved Places</title>
+    <link rel="icon" href="/icon.svg" type="image/svg+xml" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+      }
+      body {
+        overflow: hidden;
+        background: #faf5ec;
+      }
+      #root {
+        display: flex;
+        flex-direction: column;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #1c1815;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Saved Places needs JavaScript.</noscript>
+    <div id="root"></div>
+    <script type="module" src="/src/app/browser.web.tsx"></script>
+  </body>
+</html>

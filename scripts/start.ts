@@ -1,0 +1,4 @@
+import { buildAppIfStale } from './builds/app';
+
+await buildAppIfStale();
+await import('../server/local/main');

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import got, { MaxRedirectsError, type Agents, type PlainResponse } from 'got';
+import { globalHttpAgent, globalHttpsAgent } from 'request-filtering-agent';
+import type { HttpFailure, HttpOptions, HttpResponse } from '../../src/core/ports';
+import { hostAndPort } from './settings';
+
+/** Several sites give their preview tags only to a reader that says it is a bot. */
+const USER_AGENT = 'Mozilla/5.0 (compatible; SavedPlaces/1.0; link preview bot)';
+const MAX_REDIRECTS = 10;
+
+/** These check the address that DNS gave, on the connection that then uses it. */
+const publicOnly: Agents = { http: globalHttpAgent, https: globalHttpsAgent };
+const unchecked: Agents = { http: false, https: false };
+
+/** The filtering agent marks its refusals by their wording alone. */
+const isRefusal = (error: unknown): boolean =>
+  error instanceof Error && /^DNS lookup .* not allowed/.test(error.message);
+
+/** Fetches from the public web, and from the private hosts that are named. Never rejects. */
+export async function fetchPage(
+  url: string,
+  { headers, timeoutMs, maxBytes }: HttpOptions,
+  allowedHosts: ReadonlySet<string>,
+): Promise<HttpResponse | HttpFailure> {
+  const deadline = AbortSignal.timeout(timeoutMs);
+  try {
+    const stream = got.stream(url, {
+      headers: { accept: '*/*', ...headers, 'user-agent': USER_AGENT },
+      signal: deadline,
+      maxRedirects: MAX_REDIRECTS,
+      throwHttpErrors: false,
+      hooks: {
+        // Runs again at every redirect, so an allowed host cannot lead to one that is not.
+        beforeRequest: [
+          (options) => {
+            options.agent = allowedHosts.has(hostAndPort(options.url as URL)) ? unchecked : publicOnly;
+          },
+        ],
+      },
+    });
+    const [response] = (await once(stream, 'response')) as [PlainResponse];
+    const found = { url: response.url, contentType: response.headers['content-type'] ?? '' };
+
+    const chunks: Buffer[] = [];
+    let size = 0;
+    for await (const chunk of stream as AsyncIterable<Buffer>) {
+      size += chunk.length;
+      if (size > maxBytes) return { failure: 'too-large', ...found };
+      chunks.push(chunk);
+    }
+    return { status: response.statusCode, ...found, bytes: Buffer.concat(chunks) };
+  } catch (error) {
+    if (deadline.aborted) return { failure: 'timeout' };
+    if (error instanceof MaxRedirectsError) return { failure: 'too-many-redirects' };
+    return { failure: isRefusal(error) ? 'private-address' : 'network' };
+  }
+}

@@ -1,0 +1,59 @@
+import type { Ports } from '../../core/ports';
+import { systemClock } from '../clock';
+import type { Host } from '../host';
+import { openDatabase } from './database';
+import { browserHttp } from './http';
+import { openImageStore } from './images';
+import { loadConfig, online } from './local-server';
+import { handShareToOpenTab, openShares, receiveShare } from './shares';
+import { foreground } from './signals';
+import { takeStorage } from './storage-lock';
+
+const INSTALL_ID_KEY = 'install-id';
+
+async function installId(): Promise<string> {
+  const id = localStorage.getItem(INSTALL_ID_KEY) ?? crypto.randomUUID();
+  localStorage.setItem(INSTALL_ID_KEY, id);
+  return id;
+}
+
+async function openPorts(held: AbortSignal): Promise<Ports> {
+  const shares = openShares(held);
+  const [database, images, config] = await Promise.all([
+    openDatabase('library', held),
+    openImageStore(held),
+    loadConfig(),
+  ]);
+  return {
+    database,
+    openGazetteer: () => openDatabase('gazetteer', held),
+    clock: systemClock,
+    http: browserHttp,
+    images,
+    online,
+    foreground,
+    shares,
+    newId: () => crypto.randomUUID(),
+    installId,
+    config,
+  };
+}
+
+export const browserHost: Host = {
+  async open(release) {
+    if ((await receiveShare()) && (await handShareToOpenTab())) return 'share-handed-over';
+
+    // Not awaited: Firefox asks the user, and the app works whatever the answer.
+    void navigator.storage.persist();
+    const { wanted, held, letGo } = await takeStorage();
+    try {
+      const ports = await openPorts(held);
+      // If the storage is wanted already, the timer lets the caller have its ports before it is told to give them up.
+      setTimeout(() => void wanted.then(release).finally(letGo));
+      return ports;
+    } catch (error) {
+      letGo();
+      throw error;
+    }
+  },
+};
