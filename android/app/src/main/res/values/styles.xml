@@ -1,9 +1,8 @@
 <resources>
-
-    <!-- Base application theme. -->
+    <!-- Android 12 and later draw the launch screen from the icon and windowBackground. -->
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/ground</item>
+        <item name="colorAccent">@color/accent</item>
     </style>
-
 </resources>

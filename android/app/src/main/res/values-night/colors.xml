@@ -1,0 +1,3 @@
+<resources>
+    <color name="ground">#1C1917</color>
+</resources>

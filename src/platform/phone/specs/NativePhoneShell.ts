@@ -1,0 +1,16 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+
+/** The app's one native module: PhoneShellModule.kt and RCTPhoneShell.mm. */
+export interface Spec extends TurboModule {
+  /** Where the share activity or extension leaves its files. Null in an iOS build signed without the App Group. */
+  shareFolder(): string | null;
+  /** Shows the app that was in front before this one. iOS does not allow it, and does nothing. */
+  returnToSource(): void;
+  /** As the builder set it, or ''. */
+  backendUrl(): string;
+  hasMap(): boolean;
+  /** Writes an upright JPEG whose longest side is at most `edge` pixels. False if `source` is not a picture. */
+  shrinkPicture(source: string, target: string, edge: number): Promise<boolean>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('PhoneShell');
