@@ -1,0 +1,14 @@
+// Jest runs the tests that need React Native. Vitest runs the rest.
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src'],
+  testMatch: ['**/*.native.test.{ts,tsx}', '**/src/platform/phone/**/*.test.ts'],
+  resolver: 'react-native-reanimated/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+  setupFilesAfterEnv: ['<rootDir>/src/platform/phone/testing/setup.ts'],
+  // As under Metro, every library passes through Babel: many ship only ES modules.
+  transform: { '\\.(mjs|jsx)$': 'babel-jest' },
+  transformIgnorePatterns: ['/node_modules/(@babel|@?jest[^/]*|react|react-reconciler|test-renderer)/'],
+  cacheDirectory: '<rootDir>/.cache/jest',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,48 @@
+import {
+  copyFile,
+  copyFileAssets,
+  exists,
+  MainBundlePath,
+  moveFile,
+  readdir,
+  readFile,
+  readFileAssets,
+} from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
+import * as v from 'valibot';
+import type { SqlConnection } from '../../core/ports';
+import { openPhoneDatabase } from './database';
+import { pathOf, removeIfThere } from './files';
+
+const PREFIX = 'places-';
+const Edition = v.object({ version: v.string() });
+
+const readBundled = (name: string): Promise<string> =>
+  Platform.OS === 'android' ? readFileAssets(name) : readFile(`${MainBundlePath}/${name}`);
+
+const copyBundled = (name: string, target: string): Promise<void> =>
+  Platform.OS === 'android' ? copyFileAssets(name, target) : copyFile(`${MainBundlePath}/${name}`, target);
+
+/** A copy takes its real name only when it is whole. Older versions and half copies go first, to make room. */
+async function install(name: string): Promise<void> {
+  const folder = pathOf('local');
+  const stale = (await readdir(folder)).filter((file) => file.startsWith(PREFIX));
+  await Promise.all(stale.map((file) => removeIfThere(`${folder}/${file}`)));
+  const draft = `${folder}/${name}.draft`;
+  try {
+    await copyBundled('places.sqlite', draft);
+    await moveFile(draft, `${folder}/${name}`);
+  } finally {
+    await removeIfThere(draft);
+  }
+}
+
+/** nitro-sqlite can open neither a bundled file nor a read-only one, so this opens a copy and forbids writing. */
+export async function openPhoneGazetteer(): Promise<SqlConnection> {
+  const { version } = v.parse(Edition, JSON.parse(await readBundled('places.json')));
+  const name = `${PREFIX}${version}.sqlite`;
+  if (!(await exists(`${pathOf('local')}/${name}`))) await install(name);
+  const gazetteer = openPhoneDatabase('local', name);
+  await gazetteer.execute('PRAGMA query_only = ON');
+  return gazetteer;
+}

@@ -1,0 +1,34 @@
+import { expect, test } from '@jest/globals';
+import { readdirSync } from 'node:fs';
+import { folders } from './testing/device';
+import { openPorts } from './testing/ports';
+
+const jpeg = new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 1]);
+const page = new Uint8Array([0x3c, 0x70, 0x3e]);
+
+test('a picture is stored by name, replaced and removed', async () => {
+  const { images } = await openPorts();
+  await images.write('a.jpg', page);
+  expect(await images.read('a.jpg')).toEqual(page);
+  expect(await images.writeResized('a.jpg', jpeg)).toBe(true);
+  expect(await images.read('a.jpg')).toEqual(jpeg);
+  expect(await images.list()).toEqual(['a.jpg']);
+  expect(await images.uri('a.jpg')).toBe(`file://${folders.documents}/pictures/a.jpg`);
+
+  await Promise.all([images.remove('a.jpg'), images.remove('a.jpg')]);
+  expect([await images.read('a.jpg'), await images.uri('a.jpg')]).toEqual([null, null]);
+});
+
+test('what is not a picture replaces nothing and leaves no draft', async () => {
+  const { images } = await openPorts();
+  await images.write('a.jpg', jpeg);
+  expect(await images.writeResized('a.jpg', page)).toBe(false);
+  expect(await images.read('a.jpg')).toEqual(jpeg);
+  expect(readdirSync(folders.caches)).toEqual([]);
+});
+
+test.each(['../library/library.sqlite', '..', ''])('the name "%s" is refused', async (name) => {
+  const { images } = await openPorts();
+  await expect(images.write(name, jpeg)).rejects.toThrow('file name');
+  await expect(images.remove(name)).rejects.toThrow('file name');
+});

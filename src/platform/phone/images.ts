@@ -1,0 +1,55 @@
+import { CachesDirectoryPath, exists, moveFile, readdir, readFile, writeFile } from '@dr.pogodin/react-native-fs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { v4 as uuid } from 'uuid';
+import { STORED_IMAGE_EDGE, type ImageStore } from '../../core/ports';
+import { pathOf, removeIfThere } from './files';
+import shell from './specs/NativePhoneShell';
+
+/** Names also come from restored backups, so one that could lead out of the folder is refused. */
+function picturePath(name: string): string {
+  if (!/^[\w-][\w.-]*$/.test(name)) throw new Error(`"${name}" is not a picture's file name.`);
+  return `${pathOf('pictures')}/${name}`;
+}
+
+/** Drafts live in the cache folder, where the system clears any that a crash leaves behind. */
+async function withDraft<Result>(work: (draft: string) => Promise<Result>): Promise<Result> {
+  const draft = `${CachesDirectoryPath}/${uuid()}`;
+  try {
+    return await work(draft);
+  } finally {
+    await removeIfThere(draft);
+  }
+}
+
+async function keep(draft: string, name: string): Promise<void> {
+  // iOS does not move a file onto another.
+  await removeIfThere(picturePath(name));
+  await moveFile(draft, picturePath(name));
+}
+
+export const phoneImages: ImageStore = {
+  writeResized: (name, bytes) =>
+    withDraft(async (original) => {
+      await writeFile(original, toBase64(bytes), 'base64');
+      return withDraft(async (shrunk) => {
+        const isPicture = await shell.shrinkPicture(original, shrunk, STORED_IMAGE_EDGE);
+        if (isPicture) await keep(shrunk, name);
+        return isPicture;
+      });
+    }),
+  write: (name, bytes) =>
+    withDraft(async (draft) => {
+      await writeFile(draft, toBase64(bytes), 'base64');
+      await keep(draft, name);
+    }),
+  async read(name) {
+    const path = picturePath(name);
+    return (await exists(path)) ? fromBase64(await readFile(path, 'base64')) : null;
+  },
+  remove: async (name) => removeIfThere(picturePath(name)),
+  list: () => readdir(pathOf('pictures')),
+  async uri(name) {
+    const path = picturePath(name);
+    return (await exists(path)) ? `file://${encodeURI(path)}` : null;
+  },
+};

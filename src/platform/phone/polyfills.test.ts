@@ -1,0 +1,11 @@
+import { expect, jest, test } from '@jest/globals';
+
+test('plural rules work with only the Intl that Hermes has', () => {
+  const { Collator, NumberFormat, DateTimeFormat, getCanonicalLocales } = Intl;
+  Object.assign(globalThis, { Intl: { Collator, NumberFormat, DateTimeFormat, getCanonicalLocales } });
+  jest.requireActual('./polyfills');
+  const forms = (locale: string) => [0, 1, 2].map((count) => new Intl.PluralRules(locale).select(count));
+  expect(forms('en')).toEqual(['other', 'one', 'other']);
+  expect(forms('en-GB')).toEqual(['other', 'one', 'other']);
+  expect(forms('ja')).toEqual(['other', 'other', 'other']);
+});

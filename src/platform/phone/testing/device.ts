@@ -1,0 +1,76 @@
+import { randomUUID } from 'node:crypto';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { DeviceEventEmitter } from 'react-native';
+
+export interface Reply {
+  status?: number;
+  /** Where redirects ended. */
+  url?: string;
+  headers?: Record<string, string>;
+  body?: string | Uint8Array;
+  /** The size that progress reports, where compression makes it differ from the body's. */
+  sentBytes?: number;
+}
+
+export interface SentRequest {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+  data: { string?: string };
+  withCredentials: boolean;
+  aborted?: boolean;
+}
+
+const root = mkdtempSync(`${tmpdir()}/saved-places-phone-`);
+
+export const folders = {
+  documents: `${root}/documents`,
+  caches: `${root}/caches`,
+  bundle: `${root}/bundle`,
+  shares: `${root}/shares`,
+};
+
+const newDevice = () => ({
+  appState: 'active',
+  isConnected: true,
+  backendUrl: '',
+  hasMap: true,
+  returnsToSource: 0,
+  keptOutOfBackups: new Set<string>(),
+  /** Bytes that a file copy may write before the disk is full. */
+  freeBytes: Infinity,
+  /** By address. Any other address fails, as an unknown host does. */
+  web: {} as Record<string, Reply | 'silence'>,
+  requests: [] as SentRequest[],
+});
+
+/** The phone under the stand-ins: tests set and read it. Every test starts with a new one. */
+export const device = newDevice();
+
+export const eraseDevice = () => rmSync(root, { recursive: true, force: true });
+
+export function resetDevice() {
+  eraseDevice();
+  for (const folder of [folders.documents, folders.caches, folders.bundle]) mkdirSync(folder, { recursive: true });
+  Object.assign(device, newDevice());
+}
+
+export function setAppState(state: 'active' | 'inactive' | 'background') {
+  device.appState = state;
+  DeviceEventEmitter.emit('appStateDidChange', { app_state: state });
+}
+
+export const networkState = () => ({ type: device.isConnected ? 'wifi' : 'none', isConnected: device.isConnected });
+
+export function setConnected(isConnected: boolean) {
+  device.isConnected = isConnected;
+  DeviceEventEmitter.emit('netInfo.networkStatusDidChange', networkState());
+}
+
+/** Leaves a file as the share activity and the share extension do, and returns its id. */
+export function leaveShare(text: string, { subject = '', id = `${Date.now()}-${randomUUID()}` } = {}) {
+  mkdirSync(folders.shares, { recursive: true });
+  writeFileSync(`${folders.shares}/${id}.json`, JSON.stringify({ text, subject }));
+  return id;
+}

@@ -1,0 +1,40 @@
+import { existsSync } from 'node:fs';
+import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { device, folders } from './device';
+
+function refuseExisting(path: string) {
+  if (existsSync(path)) throw new Error(`EEXIST: ${path}`);
+}
+
+async function copyFile(from: string, into: string) {
+  refuseExisting(into);
+  const bytes = await readFile(from);
+  await writeFile(into, bytes.subarray(0, device.freeBytes));
+  if (bytes.length > device.freeBytes) throw new Error(`ENOSPC: ${into}`);
+}
+
+/** react-native-fs's native side on a real folder, as strict as the stricter of the two systems. */
+export const nativeFiles = {
+  getConstants: () => ({
+    DocumentDirectoryPath: folders.documents,
+    CachesDirectoryPath: folders.caches,
+    MainBundlePath: folders.bundle,
+  }),
+  exists: async (path: string) => existsSync(path),
+  async mkdir(path: string, options: { NSURLIsExcludedFromBackupKey?: boolean }) {
+    await mkdir(path, { recursive: true });
+    if (options.NSURLIsExcludedFromBackupKey) device.keptOutOfBackups.add(path);
+  },
+  // Neither system promises an order.
+  readDir: async (path: string) => (await readdir(path)).reverse().map((name) => ({ name })),
+  readFile: (path: string) => readFile(path, 'base64'),
+  readFileAssets: (name: string) => readFile(`${folders.bundle}/${name}`, 'base64'),
+  writeFile: (path: string, base64: string) => writeFile(path, base64, 'base64'),
+  copyFile,
+  copyFileAssets: (name: string, into: string) => copyFile(`${folders.bundle}/${name}`, into),
+  async moveFile(from: string, into: string) {
+    refuseExisting(into);
+    await rename(from, into);
+  },
+  unlink: (path: string) => rm(path, { recursive: true }),
+};
