@@ -1,0 +1,83 @@
+import { splitLink } from './parts';
+import { pageIdOf, siteOf } from './sites';
+import { isShortLink } from './source';
+
+const CJK = '\\u3005-\\u3007\\u3041-\\u30ff\\u3131-\\u318e\\u3400-\\u9fff\\uac00-\\ud7a3\\uff10-\\uff9f';
+const HAS_CJK = new RegExp(`[${CJK}]`);
+const CJK_AFTER_ASCII = new RegExp(`[!-~][${CJK}]`, 'g');
+const HIRAGANA_OR_HANGUL = /^[\u3041-\u309f\u3131-\u318e\uac00-\ud7a3]/;
+const NEVER_STARTS_A_WORD = /^(?:を|です|でした)/;
+/** Places in a link where people's own words stand: an article's title, a tag, a search. */
+const WORDS_EXPECTED =
+  /(?:\/(?:wiki|tags?|hashtag|search|place|category)\/|[?&](?:q|query|search_query|[kps]|kw|keywords?)=)[^/?&]*$/;
+const LINK_GOES_ON = /^[^/?&]*(?:\/[A-Za-z@]|[?&]\w+=|[,@]-?\d+\.\d+,)/;
+const AUTHORITY = /^https?:\/\/(?:[\w.:%-]*@)?(?:\[[\da-f:.]+\]|[\p{L}\p{N}\p{M}._-]+)(?::\d+)?/iu;
+const PROSE_AFTER_DOMAIN = new RegExp(`(\\.[A-Za-z\\d]+)[${CJK}](?![^.]*\\.[A-Za-z]{2})`);
+const BRACKETS = /[()[\]{}]/g;
+const TRAILING_MARKS = ".,;:!?'’*~|・";
+
+function upToHostEnd(run: string): string {
+  const authority = AUTHORITY.exec(run)?.[0] ?? '';
+  const prose = PROSE_AFTER_DOMAIN.exec(authority);
+  if (prose) return authority.slice(0, prose.index + (prose[1]?.length ?? 0));
+  return /^[/?#]/.test(run.slice(authority.length)) ? run : authority;
+}
+
+function isWholeLink(text: string): boolean {
+  const link = splitLink(text);
+  return link !== null && (isShortLink(text) || pageIdOf(siteOf(link.host), link) !== null);
+}
+
+/** Whether `rest`, which starts with Japanese, Chinese or Korean, is a sentence written hard against `link`. */
+function isProse(link: string, rest: string): boolean {
+  const segment = link.slice(Math.max(link.lastIndexOf('/'), link.lastIndexOf('=')) + 1);
+  if (NEVER_STARTS_A_WORD.test(rest) || link.endsWith('==')) return true;
+  if (link.endsWith('/')) return !LINK_GOES_ON.test(rest) && isWholeLink(link);
+  if (link.endsWith(')')) return true;
+  if (HAS_CJK.test(segment)) return false;
+  if (/[A-Za-z\d]\($/.test(link)) return !link.includes('?');
+  if (/[-_]$/.test(link)) return !WORDS_EXPECTED.test(link) && !LINK_GOES_ON.test(rest) && isWholeLink(link);
+  if (/[=#+@&(]$/.test(link)) return false;
+  if (/[,:?]$/.test(link) && WORDS_EXPECTED.test(link)) return false;
+  if (HIRAGANA_OR_HANGUL.test(rest) || /%[\dA-F]{2}$/i.test(link.replace(/%20$/, ''))) return !LINK_GOES_ON.test(rest);
+  return !WORDS_EXPECTED.test(link) && !LINK_GOES_ON.test(rest);
+}
+
+/** Real links change script a few times; past this many the rest is taken as it is. */
+const MAX_SCRIPT_CHANGES = 20;
+
+function upToProse(run: string): string {
+  const pathStart = AUTHORITY.exec(run)?.[0].length ?? 0;
+  CJK_AFTER_ASCII.lastIndex = pathStart;
+  for (let changes = 0; changes < MAX_SCRIPT_CHANGES; changes++) {
+    const change = CJK_AFTER_ASCII.exec(run);
+    if (!change) break;
+    const link = run.slice(0, change.index + 1);
+    if (isProse(link, run.slice(link.length))) return link;
+  }
+  return run;
+}
+
+function upToLoneBracket(run: string): string {
+  const open: number[] = [];
+  for (const { 0: bracket, index } of run.matchAll(BRACKETS)) {
+    if ('([{'.includes(bracket)) open.push(index);
+    else if (open.pop() === undefined) return run.slice(0, index);
+  }
+  return run.slice(0, open[0]);
+}
+
+/** Leaves off the sentence's own brackets and final punctuation. */
+export function withoutPunctuation(run: string): string {
+  const link = upToLoneBracket(run);
+  let end = link.length;
+  while (end > 0 && TRAILING_MARKS.includes(link.charAt(end - 1))) end--;
+  return link.slice(0, end);
+}
+
+/** The link at the start of a run of text that has no spaces in it. */
+export function linkAtStartOf(run: string): string {
+  // A bar separates values in a query, but before one it is a table's or a label's.
+  const link = upToHostEnd(run.replace(/^([^?#|]*)\|.*/, '$1'));
+  return withoutPunctuation(HAS_CJK.test(link) ? upToProse(link) : link);
+}
