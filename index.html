@@ -8,7 +8,7 @@
     />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" media="(prefers-color-scheme: light)" content="#FAF5EC" />
-    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1C1815" />
+    <meta name="theme-color" media="(prefers-color-scheme: dark)" content="#1C1917" />
     <title>Saved Places</title>
     <link rel="icon" href="/icon.svg" type="image/svg+xml" />
     <link rel="apple-touch-icon" href="/icon-192.png" />
@@ -29,7 +29,7 @@
       }
       @media (prefers-color-scheme: dark) {
         body {
-          background: #1c1815;
+          background: #1c1917;
         }
       }
     </style>

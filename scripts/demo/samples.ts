@@ -1,0 +1,94 @@
+import { coffees } from './pictures/coffees';
+import { creamSoda } from './pictures/cream-soda';
+import { picture } from './pictures/drawing';
+import { pancakes } from './pictures/pancakes';
+import { ramen } from './pictures/ramen';
+import { redirect, type Site } from './site';
+import { webPage } from './web-page';
+
+export type Samples = Record<'restaurant' | 'reel' | 'roundUp' | 'recipe' | 'loginWall', string>;
+
+const REEL_CAPTION = `Melon cream soda and a firm, old-fashioned pudding, five minutes from Harajuku 🍒
+Go before eleven for the window seat.
+
+📍 Kissa Hoshi
+Address: 2-3-1 Jingumae, Shibuya, Tokyo
+Hours: 9:00–18:00, closed on Tuesdays
+
+#coffee #retro #kissaten #tokyocafe`;
+
+const ROUND_UP = `Three quiet cafés for a slow morning in Tokyo ☕
+
+1. Kawabe Coffee
+📍 1-4-8 Hirano, Koto, Tokyo
+
+2. Cafe Komorebi
+📍 3-10-5 Yanaka, Taito, Tokyo
+
+3. Tsubame Roasters
+📍 2-12-3 Kitazawa, Setagaya, Tokyo
+
+#coffee #cafe #tokyo`;
+
+/** Puts the sample pages on a site and returns their addresses. The shops are made up; the neighbourhoods are real. */
+export function serveSamples(site: Site): Samples {
+  const photo = (name: string, svg: string): string => site.serve(`/photos/${name}.png`, picture(svg));
+  const ramenPhoto = photo('ramen', ramen);
+  const pancakePhoto = photo('pancakes', pancakes);
+
+  const restaurant = webPage({
+    title: 'Menya Akari: shoyu ramen in Asakusa',
+    description: 'Nine seats, a clear chicken broth and noodles cut each morning, a short walk from Sensō-ji.',
+    image: ramenPhoto,
+    jsonLd: {
+      '@type': 'Restaurant',
+      name: 'Menya Akari',
+      image: ramenPhoto,
+      servesCuisine: 'Ramen',
+      address: {
+        '@type': 'PostalAddress',
+        streetAddress: '1-20-5 Asakusa',
+        addressLocality: 'Taito',
+        addressRegion: 'Tokyo',
+        postalCode: '111-0032',
+        addressCountry: 'JP',
+      },
+      geo: { '@type': 'GeoCoordinates', latitude: 35.7119, longitude: 139.7958 },
+    },
+  });
+  const reel = webPage({
+    title: 'A retro kissaten with the best cream soda in Tokyo',
+    description: REEL_CAPTION,
+    image: photo('cream-soda', creamSoda),
+  });
+  const roundUp = webPage({
+    title: 'Three cafés for a slow Tokyo morning',
+    description: ROUND_UP,
+    image: photo('coffees', coffees),
+  });
+  const recipe = webPage({
+    title: 'Fluffy buttermilk pancakes with berries',
+    description:
+      'A weekend recipe that takes 20 minutes. Rest the batter, and cook it low and slow. #breakfast #baking',
+    image: pancakePhoto,
+    jsonLd: {
+      '@type': 'Recipe',
+      name: 'Fluffy buttermilk pancakes with berries',
+      image: pancakePhoto,
+      totalTime: 'PT20M',
+      recipeIngredient: ['200 g flour', '2 eggs', '300 ml buttermilk', '2 tsp baking powder', '1 tbsp sugar'],
+    },
+  });
+  const login = webPage({
+    title: 'Log in',
+    body: '<form><label>Email <input type="email"></label> <label>Password <input type="password"></label></form>',
+  });
+
+  return {
+    restaurant: site.serve('/menya-akari', restaurant),
+    reel: site.serve('/reel/cream-soda', reel),
+    roundUp: site.serve('/three-cafes', roundUp),
+    recipe: site.serve('/recipes/pancakes', recipe),
+    loginWall: site.serve('/members/post', redirect(site.serve('/accounts/login', login))),
+  };
+}

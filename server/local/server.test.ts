@@ -1,0 +1,93 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import got from 'got';
+import { afterAll, expect, test } from 'vitest';
+import { content, startSite } from '../../scripts/demo/site';
+import { startLocalServer } from './server';
+
+const dist = mkdtempSync(join(tmpdir(), 'saved-places-'));
+for (const file of ['web/index.html', 'web/assets/app.js', 'gazetteer/places.json', 'server/main.js']) {
+  mkdirSync(dirname(join(dist, file)), { recursive: true });
+  writeFileSync(join(dist, file), file);
+}
+const site = await startSite();
+const server = await startLocalServer({ PORT: '0', SAVED_PLACES_ALLOW_HOSTS: site.host }, dist);
+const { port } = new URL(server.url);
+afterAll(async () => {
+  await Promise.all([site.close(), server.close()]);
+  rmSync(dist, { recursive: true });
+});
+
+const call = (path: string, options = {}) => got(server.url + path, { throwHttpErrors: false, ...options });
+const relay = (url: string, headers: object = { origin: server.url }, more = {}) =>
+  call('/relay', { method: 'POST', headers, json: { url, timeoutMs: 5000, maxBytes: 1000, ...more } });
+
+test.each(['/', '/index.html', '/item/abc', '/share?url=a.b'])('%s is the app, under its policy', async (path) => {
+  const { body, headers } = await call(path);
+  expect(body).toBe('web/index.html');
+  expect(headers['content-security-policy']).toMatch(/connect-src [^;]* https:\/\/tiles\.openfreemap\.org;/);
+  expect(headers['cache-control']).toBe('no-cache');
+});
+
+test('serves the built files, and no others', async () => {
+  expect((await call('/assets/app.js')).headers['cache-control']).toContain('immutable');
+  expect((await call('/gazetteer/places.json')).body).toBe('gazetteer/places.json');
+  for (const path of ['/assets/old.js', '/gazetteer/places.sqlite', '/gazetteer/..%2fserver/main.js', '/api/health']) {
+    expect((await call(path)).statusCode, path).toBe(404);
+  }
+});
+
+test("relays a page as bytes that cannot be shown as the server's own", async () => {
+  const url = site.serve('/page', content('text/html', '<script>1</script>', 404));
+  const { statusCode, headers, body } = await relay(url);
+  expect([statusCode, body]).toEqual([200, '<script>1</script>']);
+  expect(JSON.parse(decodeURIComponent(headers['relay-result'] as string))).toEqual({
+    status: 404,
+    url,
+    contentType: 'text/html',
+  });
+  expect(headers).toMatchObject({
+    'content-type': 'application/octet-stream',
+    'content-disposition': 'attachment',
+    'x-content-type-options': 'nosniff',
+  });
+  expect((await call(`/relay?url=${url}`)).statusCode).toBe(404);
+});
+
+test('passes on the language, but no cookie or host', async () => {
+  const url = site.serve('/echo', ({ headers }, response) => response.end(JSON.stringify(headers)));
+  const { body } = await relay(url, undefined, { headers: { 'Accept-Language': 'ja', Cookie: 'a=b', Host: 'other' } });
+  expect(JSON.parse(body)).toMatchObject({ 'accept-language': 'ja', host: site.host });
+  expect(body).not.toContain('a=b');
+});
+
+test('refuses a malformed relay request', async () => {
+  expect((await relay(site.url('/'), undefined, { maxBytes: 'all' })).statusCode).toBe(400);
+});
+
+test.each([
+  ['no origin', {}],
+  ['another origin', { origin: 'http://localhost:1' }],
+  ['a sandboxed page', { origin: 'null' }],
+  ['a rebound name', { host: `rebound.test:${port}`, origin: `http://rebound.test:${port}` }],
+])('the relay refuses %s', async (_name, headers) => {
+  expect((await relay(site.url('/never'), headers)).statusCode).toBe(403);
+  expect(site.requests).not.toContain('/never');
+});
+
+test('another site may link to the app, but not load its files', async () => {
+  const from = (mode: string) => ({ headers: { 'sec-fetch-site': 'cross-site', 'sec-fetch-mode': mode } });
+  expect((await call('/share', from('navigate'))).statusCode).toBe(200);
+  expect((await call('/config.json', from('no-cors'))).statusCode).toBe(403);
+  expect((await call('/', { headers: { host: `rebound.test:${port}` } })).statusCode).toBe(403);
+});
+
+test('tells the app its settings', async () => {
+  const mapStyleUrl = 'https://tiles.openfreemap.org/styles/liberty';
+  expect(await call('/config.json').json()).toEqual({ backendUrl: null, mapStyleUrl, hasMap: true });
+});
+
+test('a busy port is an error', async () => {
+  await expect(startLocalServer({ PORT: port }, dist)).rejects.toThrow(`Port ${port} is in use`);
+});
