@@ -1,0 +1,91 @@
+import type { URL } from 'whatwg-url-minimum';
+import { isMapLink } from '../links/map/read';
+import { isShortLink, sourceKindOf } from '../links/source';
+import { parseWebUrl } from '../links/url';
+import { LIMITS, type SourceKind } from '../model';
+import type { Http } from '../ports';
+import { oneLine, shorten } from '../text/tidy';
+import { getIn, type Get, type Landing, type Language, type Outcome } from './request';
+import type { FetchResult, Preview } from './result';
+import { isFrontPage, siteOf } from './site';
+import { unwrapInstagramPage } from './sites/instagram';
+import { mapPreview, readMapPage } from './sites/maps';
+import { askTikTok } from './sites/tiktok';
+import { asBot, askX, unwrapXPage } from './sites/x';
+import { askYouTube } from './sites/youtube';
+import { visit } from './visit';
+
+const EMBEDS: Partial<Record<SourceKind, (get: Get, url: URL) => Promise<Outcome> | null>> = {
+  youtube: askYouTube,
+  tiktok: askTikTok,
+  x: askX,
+};
+const UNWRAPPERS: Partial<Record<SourceKind, (preview: Preview, url: URL) => Preview>> = {
+  instagram: unwrapInstagramPage,
+  x: unwrapXPage,
+};
+const CODE_PATH = /^\/[\w-]{1,16}\/?$/;
+const FORWARDING_PATH = /^\/(?:s|r|l|t|go|link|share|short)(?:\/|$)/;
+const CONTROLS = /[^\P{Cc}\n\t]/gu;
+
+/** What can be had without the link's own page: the place in a map link, or a post from oEmbed. */
+async function withoutPage(get: Get, url: URL): Promise<Outcome | null> {
+  const preview = mapPreview(url);
+  return preview ? { preview } : ((await EMBEDS[sourceKindOf(url.href)]?.(get, url)) ?? null);
+}
+
+function fromPage(landing: Landing): Landing {
+  const { at } = landing;
+  if (!at || 'problem' in landing) return landing;
+  if (isMapLink(at.href)) return { ...readMapPage(landing.preview, at), at };
+  return { preview: UNWRAPPERS[sourceKindOf(at.href)]?.(landing.preview, at) ?? landing.preview, at };
+}
+
+const problemOf = (outcome: Outcome | null): string | null =>
+  outcome && 'problem' in outcome ? outcome.problem : null;
+
+/** The page stands in for oEmbed. When both fail, oEmbed says better whether the post is gone or worth a retry. */
+function either(embed: Outcome | null, page: Landing): Landing {
+  const tellsMore = 'problem' in page && /^(?:not-found|busy|timeout|network)$/.test(problemOf(embed) ?? '');
+  return embed && ('preview' in embed || tellsMore) ? { ...embed, at: page.at } : page;
+}
+
+async function follow(get: Get, url: URL): Promise<Landing> {
+  const direct = await withoutPage(get, url);
+  // After a timeout, the page would only double the wait.
+  if (direct && ('preview' in direct || direct.problem === 'timeout')) return direct;
+  const page = fromPage(await visit(sourceKindOf(url.href) === 'x' ? asBot(get) : get, url));
+  return either(direct ?? (page.at ? await withoutPage(get, page.at) : null), page);
+}
+
+/**
+ * Only a short link is known by where it leads. Other redirects can gather different links on one page, as a
+ * shop's do once its goods are sold, and those links would then be merged as duplicates.
+ */
+function resolves(asked: URL, at: URL): boolean {
+  if (at.href === asked.href || (isFrontPage(at) && !mapPreview(at))) return false;
+  if (isShortLink(asked.href) || FORWARDING_PATH.test(asked.pathname)) return true;
+  return siteOf(asked) !== siteOf(at) && CODE_PATH.test(asked.pathname) && !isFrontPage(asked);
+}
+
+function withinLimits(preview: Preview): Preview {
+  const cut = (text: string, limit: number): string => shorten(text, limit).replace(CONTROLS, '').trim();
+  return {
+    ...preview,
+    title: cut(oneLine(preview.title ?? ''), LIMITS.title) || null,
+    description: cut(preview.description, LIMITS.description),
+  };
+}
+
+/** Reads what a link shows. It never rejects: whatever goes wrong is the result's `problem`. */
+export async function fetchPreview(http: Http, url: string, language: Language): Promise<FetchResult> {
+  const asked = parseWebUrl(url);
+  if (!asked) return { resolvedUrl: url, problem: 'refused' };
+  // A page that trips up a parser must fail alone, and not stop the queue.
+  const landing = await follow(getIn(language, http), asked).catch((): Landing => ({ problem: 'unreadable' }));
+  const { at } = landing;
+  const resolvedUrl = at && at.href.length <= LIMITS.url && resolves(asked, at) ? at.href : url;
+  return 'preview' in landing
+    ? { resolvedUrl, preview: withinLimits(landing.preview) }
+    : { resolvedUrl, problem: landing.problem };
+}

@@ -1,0 +1,40 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { jsonLd, read } from './testing/pages';
+
+const pieces = `<title> </title> <meta <!-- --> <script> </script> <svg> <article> <img > " ' = &amp; &#x 喫 { } [
+  property=og:image content= src=a.jpg itemscope itemtype=Hotel itemprop=address itemprop=__proto__ <div </div>`.split(
+  /\s+/,
+);
+const soup = fc.array(fc.constantFrom(...pieces), { maxLength: 60 }).map((chosen) => chosen.join(' '));
+
+const keys = '@type @id @graph name url image address streetAddress geo latitude longitude about location'.split(' ');
+const { thing } = fc.letrec((tie) => ({
+  value: fc.oneof(
+    { maxDepth: 3 },
+    fc.constantFrom('Hotel', 'Event', '#a', 12, 500, null),
+    fc.jsonValue({ maxDepth: 1 }),
+    tie('thing'),
+  ),
+  thing: fc.dictionary(fc.constantFrom(...keys), tie('value'), { maxKeys: 8 }),
+}));
+
+test('any markup or bytes give web addresses and real points, and throw nothing', () => {
+  fc.assert(
+    fc.property(fc.oneof(soup, thing.map(jsonLd), fc.uint8Array()), (html) => {
+      const preview = read(html);
+      for (const url of preview?.imageUrls ?? []) expect(url).toMatch(/^https?:\/\//);
+      expect(Math.abs(preview?.place?.pin?.lat ?? 0)).toBeLessThanOrEqual(90);
+    }),
+    { seed: 2, numRuns: 1500 },
+  );
+});
+
+test('a title survives whatever follows it', () => {
+  fc.assert(
+    fc.property(soup, (rest) => {
+      expect(read(`<title>喫茶つき</title>${rest}`)?.title).toBe('喫茶つき');
+    }),
+    { seed: 2, numRuns: 500 },
+  );
+});

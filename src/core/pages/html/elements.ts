@@ -1,0 +1,73 @@
+import { Parser } from 'htmlparser2';
+import type { Source } from './source';
+
+export type Attributes = Record<string, string | undefined>;
+
+export interface Tag {
+  name: string;
+  attributes: Attributes;
+}
+
+/** Room for the longest description that is kept, written as entities. */
+const LONGEST_TAG = 100_000;
+const TAG_PART = /=\s{0,9}(?:"[^"]*"|'[^']*')|>/g;
+const ELEMENT_START = /<([a-z][a-z\d]*)/iy;
+const LONGEST_TEXT = 5_000;
+
+/** Where the tag that starts at `from` ends. A `>` inside a quoted value does not end it. */
+export function tagEnd(raw: string, from: number): number {
+  TAG_PART.lastIndex = from;
+  for (let part = TAG_PART.exec(raw); part; part = TAG_PART.exec(raw)) {
+    if (part[0] === '>') return TAG_PART.lastIndex;
+  }
+  return raw.length;
+}
+
+/** Where the next closing tag of that lower-case name starts, or the end of the page. */
+export function closingTag(raw: string, name: string, from: number): number {
+  const initial = name.charCodeAt(0);
+  for (let at = raw.indexOf('</', from); at >= 0; at = raw.indexOf('</', at + 2)) {
+    const alike = (raw.charCodeAt(at + 2) | 0x20) === initial;
+    if (alike && raw.slice(at + 2, at + 2 + name.length).toLowerCase() === name) return at;
+  }
+  return raw.length;
+}
+
+export function tagsIn(html: string): Tag[] {
+  const tags: Tag[] = [];
+  new Parser({ onopentag: (name, attributes) => tags.push({ name, attributes }) }).end(html);
+  return tags;
+}
+
+/** The markup of the tag that starts at `from`, or '' if it is absurdly long. */
+export function tagText(source: Source, from: number, to: number = tagEnd(source.raw, from)): string {
+  return to - from > LONGEST_TAG ? '' : source.text(from, to);
+}
+
+export const attributesAt = (source: Source, from: number): Attributes =>
+  tagsIn(tagText(source, from))[0]?.attributes ?? {};
+
+/** What a reader sees of a piece of markup, with its line breaks. */
+export function plainText(html: string): string {
+  let text = '';
+  new Parser({
+    ontext: (piece) => (text += piece),
+    onopentagname: (name) => (text += name === 'br' ? '\n' : ''),
+  }).end(html);
+  return text.trim();
+}
+
+/** Where the first tag that contains `mark` starts, or -1. */
+export function tagWith({ raw }: Source, mark: string): number {
+  const at = raw.indexOf(mark);
+  return at < 0 ? -1 : raw.lastIndexOf('<', at);
+}
+
+/** The text of the first element whose opening tag contains `mark`, or ''. */
+export function textOfElement(source: Source, mark: string): string {
+  const from = tagWith(source, mark);
+  ELEMENT_START.lastIndex = from;
+  const name = from < 0 ? undefined : ELEMENT_START.exec(source.raw)?.[1];
+  if (!name) return '';
+  return plainText(source.text(from, Math.min(closingTag(source.raw, name.toLowerCase(), from), from + LONGEST_TEXT)));
+}

@@ -1,0 +1,84 @@
+import { Parser } from 'htmlparser2';
+import type { Attributes } from '../html/elements';
+import type { Source } from '../html/source';
+import { localName, type Thing } from '../html/things';
+
+const PLACE_PROPERTY = /prop(?:erty)?=["']?(?:v:|schema:)?(?:streetAddress|street-address|address|latitude)["'\s>]/g;
+const SCOPE = /\s(?:itemtype|typeof)=/;
+/** How far from an address its owner's other properties are looked for. Parsing a whole page is too slow. */
+const REACH = 50_000;
+const TAIL = 3_000;
+const DEEPEST = 300;
+const LONGEST_VALUE = 1_000;
+
+/** The older data-vocabulary.org names, which RDFa pages use. */
+const SYNONYMS = new Map([
+  ['street-address', 'streetAddress'],
+  ['locality', 'addressLocality'],
+  ['region', 'addressRegion'],
+  ['postal-code', 'postalCode'],
+  ['itemreviewed', 'itemReviewed'],
+]);
+
+interface OpenElement {
+  /** The thing that properties inside this element belong to. */
+  scope: Thing | undefined;
+  /** A property that waits for this element's text. */
+  pending?: { owner: Thing; names: string[]; from: number };
+}
+
+function propertyNames(attributes: Attributes): string[] {
+  const terms = (attributes.itemprop ?? attributes.property ?? '').match(/\S+/g) ?? [];
+  return terms.map(localName).map((name) => SYNONYMS.get(name) ?? name);
+}
+
+function parse(html: string): Thing[] {
+  const things: Thing[] = [];
+  const open: OpenElement[] = [];
+  const texts: string[] = [];
+  const state = (owner: Thing, names: string[], value: unknown): void =>
+    names.forEach((name) => (owner[name] ??= value));
+
+  const parser = new Parser({
+    onopentag(tag, attributes: Attributes) {
+      if (open.length > DEEPEST) parser.pause();
+      if (tag === 'br') texts.push(' ');
+      const owner = open.at(-1)?.scope;
+      const names = propertyNames(attributes);
+      const type = attributes.itemtype ?? attributes.typeof;
+      const element: OpenElement = { scope: owner };
+      open.push(element);
+      if (type !== undefined || attributes.itemscope !== undefined) {
+        element.scope = Object.assign(Object.create(null) as Thing, { '@type': type?.split(/\s+/) });
+        if (owner && names.length > 0) state(owner, names, element.scope);
+        // Sites nest a bare Place in a hotel or a listing to mean "located at".
+        else if (owner && /(?:Place|PostalAddress|GeoCoordinates)$/.test(type ?? '')) element.scope = owner;
+        else things.push(element.scope);
+      } else if (owner && names.length > 0) {
+        const value = attributes.content ?? (names.includes('url') ? attributes.href : undefined);
+        if (value === undefined) element.pending = { owner, names, from: texts.length };
+        else state(owner, names, value);
+      }
+    },
+    ontext: (text) => texts.push(text),
+    onclosetag() {
+      const pending = open.pop()?.pending;
+      if (!pending) return;
+      const text = texts.slice(pending.from, pending.from + 100).join('');
+      if (text.trim()) state(pending.owner, pending.names, text.slice(0, LONGEST_VALUE));
+    },
+  });
+  parser.end(html);
+  return things;
+}
+
+/** The things that microdata or RDFa describes around the page's first address or coordinates. */
+export function markedUpThings(source: Source): Thing[] {
+  const { raw } = source;
+  const first = raw.search(PLACE_PROPERTY);
+  if (first < 0) return [];
+  const last = [...raw.slice(first, first + REACH).matchAll(PLACE_PROPERTY)].at(-1)?.index ?? 0;
+  const earliest = Math.max(0, first - REACH);
+  const scope = raw.slice(earliest, first + TAIL).search(SCOPE);
+  return scope < 0 ? [] : parse(source.text(Math.max(0, raw.lastIndexOf('<', earliest + scope)), first + last + TAIL));
+}

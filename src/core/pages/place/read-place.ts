@@ -1,0 +1,91 @@
+import type { StatedPlace } from '../../model';
+import { metaValue } from '../html/outline';
+import type { Page } from '../html/page';
+import { hasType, resolve, textOf, thingsOf, type Thing } from '../html/things';
+import { nameKey, titleParts } from '../title';
+import { geoTagPin, openGraphPlace } from './meta-tags';
+import { markedUpThings } from './microdata';
+import { placeOfThing, statedPlace } from './stated';
+import { isNamedInTitle, isShopFront, isSiteOwner, isWork } from './subject';
+
+/** Somewhere that people go for its own sake. */
+const DESTINATION =
+  /Restaurant|Cafe|BarOrPub|Bakery|Brewery|Winery|Distillery|IceCream|FoodEstab|Hotel|Hostel|Motel|Resort|Lodging|BedAndBreakfast|Campground|VacationRental|Tourist|Museum|Park$|Zoo|Aquarium|Landmark|Beach|Temple|Church|Theater|Venue|Stadium|NightClub|ArtGallery|DaySpa/i;
+const OFFICE = /Organi[sz]ation$|^(?:Corporation|NGO|Brand|ProfessionalService|Online\w+)$/i;
+const SHOP = /LocalBusiness|Store$/i;
+const NEVER_A_PLACE = /^(?:Person|JobPosting|Web[Ss]ite|WPFooter|WPHeader|PostalAddress|ContactPoint)$/;
+const EVENT = /Event$|^Festival$/;
+const REVIEW = /^Review/;
+
+const isDestination = (thing: Thing): boolean => hasType(thing, DESTINATION);
+
+/** The place that they all stand for, or null if they stand for several, as on a list or a tour. */
+function theOne(things: Thing[]): StatedPlace | null {
+  const places = things.map(placeOfThing).filter((place) => place !== null);
+  const distinct = (values: (string | undefined)[]): number => new Set(values.filter(Boolean)).size;
+  const addresses = places.map((place) => nameKey(place.address ?? '').slice(0, 12));
+  const points = places.map(({ pin }) => pin && `${pin.lat.toFixed(3)} ${pin.lng.toFixed(3)}`);
+  if (places.length === 0 || distinct(addresses) > 1 || distinct(points) > 1) return null;
+  return places.reduce((merged, place) => ({ ...place, ...merged }));
+}
+
+/** What the page says outright that it reviews, depicts or is about, and where its event is held. */
+function declaredSubjects(page: Page, things: Thing[]): Thing[] {
+  const under = (value: unknown): Thing[] => thingsOf(value).map((each) => resolve(each, things));
+  const events = things.filter((thing) => hasType(thing, EVENT));
+  const heldHere = events.filter(
+    (event) => !/Online/.test(textOf(event.eventAttendanceMode)) && isNamedInTitle(page, textOf(event.name)),
+  );
+  const subjects = things.flatMap((thing) => [
+    ...(hasType(thing, REVIEW) ? [thing, ...under(thing.itemReviewed)] : []),
+    ...[thing.contentLocation, thing.mainEntity, thing.about].flatMap(under),
+  ]);
+  return [...heldHere.flatMap((event) => under(event.location)), ...subjects].filter(
+    (thing) => !hasType(thing, NEVER_A_PLACE) && !isSiteOwner(page, thing),
+  );
+}
+
+function isSubject(page: Page, thing: Thing, onWork: boolean): boolean {
+  if (hasType(thing, NEVER_A_PLACE)) return false;
+  const isOffice = hasType(thing, OFFICE) && !isDestination(thing) && !hasType(thing, SHOP);
+  if (isSiteOwner(page, thing)) {
+    if (isDestination(thing)) return !onWork || isShopFront(page);
+    return !isOffice && !onWork && isShopFront(page);
+  }
+  const name = textOf(thing.name);
+  if (!isNamedInTitle(page, name)) return isDestination(thing) && !onWork;
+  // A publisher's name ends the titles of its pages; a subject's starts them.
+  const isSignature = titleParts(page.title).slice(1).map(nameKey).at(-1) === nameKey(name);
+  return isDestination(thing) ? !(onWork && isSignature) : !isSignature && !(isOffice && onWork);
+}
+
+function structuredPlace(page: Page, things: Thing[], onWork: boolean): StatedPlace | null {
+  const subjects = things.filter((thing) => placeOfThing(thing) && isSubject(page, thing, onWork));
+  const named = subjects.filter((thing) => isNamedInTitle(page, textOf(thing.name)));
+  return theOne(named) ?? theOne(declaredSubjects(page, things)) ?? theOne(subjects);
+}
+
+/** Geo tags count only where they name the very place, or on a shop's own front page. */
+function withGeoTags(page: Page, place: StatedPlace | null, heading: string): StatedPlace | null {
+  const pin = place?.pin ? undefined : geoTagPin(page);
+  if (!pin) return place;
+  const [label = ''] = titleParts(metaValue(page, 'geo.placename') ?? '');
+  const isNamed = label !== '' && nameKey(label) === nameKey(place?.name ?? heading);
+  if (place) return isNamed || isShopFront(page) ? { ...place, pin } : place;
+  return isNamed ? statedPlace(label, '', pin) : null;
+}
+
+/** The place that the page is about, never its publisher's office. */
+export function placeOf(page: Page, title: string): StatedPlace | null {
+  const heading = titleParts(title)[0] ?? '';
+  let onWork = isWork(page, page.things);
+  let place = structuredPlace(page, page.things, onWork);
+  if (!place) {
+    const markedUp = markedUpThings(page.source);
+    onWork ||= isWork(page, markedUp);
+    place = structuredPlace(page, markedUp, onWork);
+  }
+  if (place?.pin || (!place && onWork)) return place;
+  const tagged = metaValue(page, 'og:type') === 'article' && !place ? null : openGraphPlace(page, heading);
+  return withGeoTags(page, place ? { ...tagged, ...place } : tagged, heading);
+}

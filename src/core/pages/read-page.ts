@@ -1,0 +1,36 @@
+import type { URL } from 'whatwg-url-minimum';
+import { outlineOf } from './html/outline';
+import type { Page } from './html/page';
+import { sourceOf } from './html/source';
+import { jsonLdThings } from './html/things';
+import { imagesOf } from './images';
+import { placeOf } from './place/read-place';
+import type { Preview } from './result';
+import { siteOf } from './site';
+import { readAmazon } from './sites/amazon';
+import { readTabelog } from './sites/tabelog';
+import { descriptionOf, titleOf } from './title';
+import { isWallAddress, showsWall } from './walls';
+
+const SITE_READERS = new Map([
+  ['amazon', readAmazon],
+  ['tabelog', readTabelog],
+]);
+
+export function openPage(bytes: Uint8Array, url: URL, contentType: string): Page {
+  const outline = outlineOf(sourceOf(bytes, contentType));
+  return { ...outline, url, things: jsonLdThings(outline.jsonLd) };
+}
+
+/** What a page says of itself, with its title and description still uncut. Null for a login, consent or robot wall. */
+export function readPage(page: Page): Preview | null {
+  const title = titleOf(page);
+  const special = SITE_READERS.get(siteOf(page.url))?.(page) ?? {};
+  if (isWallAddress(page.url) || showsWall(page, special.title || title)) return null;
+  return {
+    title: special.title || title || null,
+    description: descriptionOf(page),
+    imageUrls: imagesOf(page, special.imageUrls ?? []),
+    place: special.place ?? placeOf(page, title),
+  };
+}

@@ -1,0 +1,20 @@
+import type { URL } from 'whatwg-url-minimum';
+import type { Get, Outcome } from '../request';
+import { askOembed } from './oembed';
+
+const ENDPOINT = 'https://www.youtube.com/oembed?format=json&url=';
+const VIDEO_PATH = /^\/(?:shorts|live|embed|v)\/([\w-]+)/;
+
+function plainLink({ hostname, pathname, searchParams }: URL): string | null {
+  const inPath = hostname.endsWith('youtu.be') ? pathname.split('/')[1] : VIDEO_PATH.exec(pathname)?.[1];
+  const video = inPath ?? searchParams.get('v');
+  if (video) return `https://www.youtube.com/watch?v=${encodeURIComponent(video)}`;
+  const list = searchParams.get('list');
+  return list && `https://www.youtube.com/playlist?list=${encodeURIComponent(list)}`;
+}
+
+/** A video or a playlist. Null for a channel, which oEmbed does not cover. */
+export function askYouTube(get: Get, url: URL): Promise<Outcome> | null {
+  const link = plainLink(url);
+  return link ? askOembed(get, ENDPOINT, link, ({ title }) => ({ title, description: '' })) : null;
+}

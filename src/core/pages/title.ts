@@ -1,0 +1,43 @@
+import { decodeHTML } from 'entities/decode';
+import { fold } from '../text/fold';
+import { oneLine } from '../text/tidy';
+import { metaValue } from './html/outline';
+import type { Page } from './html/page';
+import { hasType, textOf } from './html/things';
+
+const SEPARATOR = / [-–—•·:»/] |:: | ?[|｜] ?/;
+const NOT_A_WORD = /[\s!-/:-@[-`{-~\u00a0-\u00bf\u2000-\u206f\u3000-\u3003\u3008-\u301f・]+/g;
+/** What a template prints when its value is missing. */
+const UNFILLED = /^(?:undefined|null|\{\{.*\}\}|\$\{.*\})$/;
+const WORK = /(?:Article|Posting|Recipe|Product|Event|VideoObject)$/;
+
+/** The form in which names are compared: folded, with no spaces or punctuation. */
+export const nameKey = (name: string): string => fold(name).replace(NOT_A_WORD, '');
+
+/** "Menu | Kissa Hoshi" has two parts. */
+export const titleParts = (title: string): string[] => oneLine(title).split(SEPARATOR).filter(Boolean);
+
+/** The first of these meta values that says something. Many sites escape them twice. */
+const stated = (page: Page, ...names: string[]): string[] =>
+  names.map((name) => decodeHTML(metaValue(page, name) ?? '')).filter((text) => text && !UNFILLED.test(text));
+
+/** A short title, such as "Menu", means little without the site's name, and keeps it. */
+function withoutSiteName(title: string, siteName: string): string {
+  if (!siteName || !title.endsWith(siteName)) return title;
+  const rest = title.slice(0, -siteName.length);
+  const own = rest.replace(/(?: [-–—•·:»/] | ?[|｜] ?)$/, '');
+  return own !== rest && own.length >= title.length / 2 ? own : title;
+}
+
+/** The page's title on one line, or ''. One that says more than the site's name is preferred. */
+export function titleOf(page: Page): string {
+  const siteName = oneLine(metaValue(page, 'og:site_name') ?? '');
+  const titles = [...stated(page, 'og:title', 'twitter:title'), page.title].map(oneLine).filter(Boolean);
+  const work = page.things.find((thing) => hasType(thing, WORK));
+  const title = titles.find((each) => each !== siteName) ?? titles[0] ?? textOf(work?.headline ?? work?.name);
+  return withoutSiteName(title, siteName);
+}
+
+export const descriptionOf = (page: Page): string =>
+  stated(page, 'og:description', 'description', 'twitter:description')[0] ??
+  textOf(page.things.find((thing) => hasType(thing, WORK))?.description);
