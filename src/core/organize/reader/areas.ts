@@ -1,0 +1,70 @@
+import type { Line } from './lines';
+import { DISTRICTS, REGIONS } from './words/areas';
+import { lexicon } from './words/lexicon';
+
+const districts = new Set(DISTRICTS);
+const regions = new Set(REGIONS);
+const joined = (names: string[]): string => names.map((name) => name.replace(/ /g, '_')).join(' ');
+
+export const findAreaWords = lexicon([
+  [joined(REGIONS), 'region'],
+  [joined(DISTRICTS), 'district'],
+]);
+
+const BY_SUFFIX = /^(?:[々ァ-ー一-鿿]{1,12}(?:[市区町村郡県駅]|エリア|周辺)|.{2,24} (?:station|city|prefecture|county)|[a-z]{1,2}\d{1,2}[a-z]?|[가-힣]{1,4}[구동역])$/;
+const WARD_AND_TOWN = /^[一-鿿]{2,8}[市区][々ヶケノ一-鿿]{1,8}(?<![店館園場所寺社屋堂])$/;
+const partsOf = (text: string): string[] => text.split(/ ?[,・/、|] ?|(?<=[^ -~]) /).filter(Boolean);
+
+function isOneArea(part: string): boolean {
+  const name = part.toLowerCase().replace(/^(?:north|south|east|west|central|downtown) | [a-z]{1,2}\d{1,2}$/, '');
+  if (districts.has(name) || regions.has(name) || BY_SUFFIX.test(name) || WARD_AND_TOWN.test(name)) return true;
+  const letters = findAreaWords(name).reduce((sum, { word }) => sum + word.replace(/ /g, '').length, 0);
+  return letters > 0 && letters === name.replace(/ /g, '').length;
+}
+
+/** Whether the text names only a district, city or station. */
+export const isArea = (text: string): boolean => text.length <= 50 && text !== '' && partsOf(text).every(isOneArea);
+
+const STATION = /([々ァ-ー一-鿿]{1,10}(?:[がの][丘森水台門内]|[一-鿿]{0,3}))[」』]?駅(?!弁|伝|ビル)/g;
+const RAILWAY = /^.*(?:線|メトロ|地下鉄|最寄り?)|^(?:都営|東急|京王|小田急|阪急|阪神|京阪|各)/;
+const ENGLISH_STATION = /\b((?:[A-Z][A-Za-z'’-]{1,20} ){1,3})[Ss]tation\b/g;
+
+function stationsIn(text: string): string[] {
+  const japanese = text.includes('駅') ? [...text.matchAll(STATION)] : [];
+  const english = text.includes('tation') ? [...text.matchAll(ENGLISH_STATION)] : [];
+  return [
+    ...japanese.map(([, name = '']) => `${name.replace(RAILWAY, '')}駅`).filter((name) => !/^(?:道の|.?)駅$/.test(name)),
+    ...english.map(([, name = '']) => `${name.replace(/^(?:The|Near|From|Nearest|JR) /, '')}Station`),
+  ].filter((name) => name !== 'Station');
+}
+
+const only = (names: string[]): string | null => (new Set(names).size === 1 ? (names[0] ?? null) : null);
+const capitalised = (name: string): string => name.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
+
+function statedArea({ text, field, mark }: Line): string[] {
+  if (mark !== 'pin' && field !== 'area' && field !== 'location' && field !== 'address') return [];
+  const words = text.replace(/ ?[#@\ud800-\udfff].*/, '').trim();
+  const area = [words, /[,(] ?([^()]+)/.exec(words)?.[1] ?? ''].find((part) => isArea(part) || field === 'area');
+  return area && !partsOf(area).every((part) => regions.has(part.toLowerCase())) ? [area] : [];
+}
+
+/** The one district that the text names, with its city where that is named too: many cities have a Soho. */
+function soleDistrict(text: string): string | null {
+  const found = findAreaWords(text);
+  const named = (kind: string): string | null => only(found.filter((f) => f.meaning === kind).map((f) => f.word));
+  const district = named('district');
+  if (!district || district.length < 2) return null;
+  if (district >= '\u3000') return district;
+  const city = named('region');
+  return capitalised(city ? `${district}, ${city.length <= 3 ? city.toUpperCase() : city}` : district);
+}
+
+/** The station or district that a post's place is at. Hashtags count last, since they often name other districts. */
+export function readArea(lines: Line[]): string | null {
+  const directions = lines.filter((line) => line.field === 'access').flatMap((line) => stationsIn(line.text));
+  const all = lines.map((line) => line.text).join('\n');
+  const story = all.replace(/#\S+/g, '');
+  return (
+    directions[0] ?? only(lines.flatMap(statedArea)) ?? only(stationsIn(story)) ?? soleDistrict(story) ?? soleDistrict(all)
+  );
+}

@@ -1,0 +1,85 @@
+import { findAreaWords, isArea } from './areas';
+import { findTopicWords } from './words/topics';
+
+const MAX_NAME = 50;
+
+export const HANDLE = /(?<![\w.])@(\w(?:[\w.]{0,28}\w)?)/;
+const LINK = /https?:\/\/\S+/g;
+const QUOTED = /[「『“"]([^」』”"]{1,50})[」』”"]/;
+const BRACKETED = /[【《〈[<]([^】》〉\]>]{1,50})[】》〉\]>]/g;
+const SEPARATOR = / [-–—~·•/] | ?[|—→⇒] ?|: ?|, |、|\.{3}|(?<=[^ -~])[/]|[/](?=[^ -~])|[\ud800-\udfff\u2190-\u2bff]+/;
+const EDGES = /^[^\p{L}\p{N}]+|(?<![^\p{L}\p{N}])[^\p{L}\p{N}]+$/gu;
+
+const JAPANESE_SENTENCE =
+  /[。¥]|\d円|です|ます|ました|でした|ません|ください|下さい|[いきみべり]たい|すぎ|過ぎ|(?:った|いた|きた|ない|てる|てね|だよ|よね|かな|しい|して|って|から|けど|こちら|最高|注意|必須|必見|[ぁ-ん]の?は)$|[一-鿿ァ-ー]を|おすすめ|オススメ|\d選|まとめ|保存|フォロー|プロフ|チャンネル|습니다|[어아해세네에예]요/;
+const ENGLISH_SENTENCE =
+  /[$£€]\d|\d\/\d|\b(?:i|we|you|your|it|it's|is|are|was|were|this|these|that|here|follow|subscribe|save|link|comment|tag|click|dm|thanks|sponsored|gifted)\b/i;
+const NOT_A_NAME =
+  /^(?:pr|ad|vlog|shorts?|new|op|ed|intro(?:duction)?|outro|opening|ending|start|bonus|recap|summary|(?:final )?(?:thoughts|verdict|ranking)|wrap.?up|conclusion|tips?|day ?\d+|part ?\d+|instagram|tiktok|youtube|google ?(?:maps?|マップ)|maps?|食べログ|네이버 ?지도|카카오맵|オープニング|エンディング|はじめに|おわりに|さいごに|最後に|目次|おまけ|感想|総評|移動|出発|到着|外観|内観|店内|自宅|おうち|home|online|オンライン.*|.{0,4}(?:限定|版|編|日目)|[\d\W_]+)$/i;
+/** Words that describe places and never tell one from another. */
+const FILLER =
+  /巡り|めぐり|好き|部|活|記録|日記|女子|男子|専門店|人気|話題|老舗|絶品|穴場|隠れ家|古民家|レトロ|おしゃれ|オシャレ|最新|新|激|店|屋|さん|スタグラム|デート|子連れ|[のなとでい]|\b(?:the|best|top|new|good|great|my|in|of|and|a|spots?|shops?|guide|review|hidden|gems?|japanese|italian|french|korean|thai|chinese|mexican|indian)\b|[^\p{L}]/gu;
+
+/** Whether a text is only made of words like "Shibuya" and "café", as a heading or a hashtag is. */
+export function isGeneric(text: string): boolean {
+  let rest = text.toLowerCase();
+  const words = [...findAreaWords(rest), ...findTopicWords(rest)].sort((a, b) => b.word.length - a.word.length);
+  for (const { word } of words) rest = rest.replace(word, ' ');
+  return /^(?:e?s)?$/.test(rest.replace(FILLER, ''));
+}
+
+const NAMING_END = /.(?:[店屋亭庵軒堂家房館園寺宮社城荘苑湯舎處処滝湖岬山島橋塔丘]|珈琲|食堂|酒場|ホテル|タワー|パーク|市場|温泉|海岸|渓谷|高原|牧場|製麺所)$/;
+const NAMING_START = /^(?:喫茶|珈琲|麺屋|麺処|らーめん|中華そば|鮨|割烹|酒場|食堂|ビストロ|トラットリア|パティスリー|ブーランジェリー|ホテル|カフェ|茶房|茶寮|焼肉|焼鳥|炭火)./;
+const NAMING_WORD = /\b(?:coffee|kitchen|house|grill|market|park|gardens?|shop|store|stand|table|tower|bridge|bay|farm|& co|& sons)\b/i;
+
+/** Whether a name itself says that it is a place: 喫茶ひだまり, Harbour Bakery. */
+export function soundsLikePlace(name: string): boolean {
+  if (NAMING_END.test(name) || NAMING_START.test(name) || NAMING_WORD.test(name)) return true;
+  return findTopicWords(name).some(({ meaning }) => meaning.role === 'venue');
+}
+
+/** Whether a text ends in something to eat, as a line of a menu does. */
+export function soundsLikeDish(text: string): boolean {
+  const last = findTopicWords(text).pop();
+  const ending = text.toLowerCase().replace(/e?s$|セット|定食|盛り合わせ/, '');
+  const isEdible = last?.meaning.topic === 'dish' && ending.endsWith(last.word.replace(/e?s$/, ''));
+  return /.(?:セット|定食|プレート|盛り合わせ|コース)$/.test(text) || (isEdible && !soundsLikePlace(text));
+}
+
+function isSentence(text: string): boolean {
+  if (JAPANESE_SENTENCE.test(text)) return true;
+  const words = text.split(' ');
+  const lower = words.filter((word) => /^[a-z]/.test(word) && !/^(?:the|of|and|de|la|du|on|at|by)$/.test(word)).length;
+  return words.length > 8 || lower > 3 || /[$£€]\d/.test(text) || (lower > 0 && ENGLISH_SENTENCE.test(text));
+}
+
+/** A name as it is shown, or null if the text cannot be one. */
+export function asName(text: string): string | null {
+  if (text.length > 2 * MAX_NAME) return null;
+  const name = text
+    .replace(EDGES, '')
+    .replace(/ ?(?:さん|様)$/, '')
+    .replace(EDGES, '');
+  const fits = name.length <= MAX_NAME && (name.length > 1 || /[一-鿿]/.test(name));
+  return fits && !NOT_A_NAME.test(name) && !isSentence(name) && !isArea(name) ? name : null;
+}
+
+/** The name in a line that is given over to one, apart from its reading, area, handle and remarks. */
+export function nameInLine(line: string): string | null {
+  const text = line.replace(LINK, '').replace(/^#(?=\S+$)/, '');
+  const words = text.replace(/ ?[(@#].*/, '') || text.replace(/^(?:\([^)]*\)|@[\w.]+)/, '').replace(/[@#].*/, '');
+  const quoted = QUOTED.exec(words)?.[1];
+  if (quoted) return isSentence(words.replace(QUOTED, '')) ? null : asName(quoted.replace(/\(.*/, ''));
+  const bracketed = [...words.matchAll(BRACKETED)].map((match) => match[1] ?? '');
+  const outside = words.replace(BRACKETED, '|').split(SEPARATOR);
+  const opensWithName = /^[【《〈[<]/.test(words) && bracketed[0] && !isGeneric(bracketed[0]);
+  for (const part of opensWithName ? [...bracketed, ...outside] : [...outside, ...bracketed]) {
+    const name = asName(part.replace(/ (?:in|near) [A-Z].*/, ''));
+    if (name) return name;
+    if (isSentence(part) && bracketed.length === 0) return null;
+  }
+  return null;
+}
+
+/** The name in a line, or else its handle. */
+export const nameOrHandle = (line: string): string | null => nameInLine(line) ?? HANDLE.exec(line)?.[1] ?? null;

@@ -1,0 +1,38 @@
+import { wordsOf } from './lexicon';
+
+export const PREFECTURES = wordsOf(`
+北海道 青森県 岩手県 宮城県 秋田県 山形県 福島県 茨城県 栃木県 群馬県 埼玉県 千葉県 東京都 神奈川県 新潟県 富山県 石川県 福井県 山梨県 長野県 岐阜県
+静岡県 愛知県 三重県 滋賀県 京都府 大阪府 兵庫県 奈良県 和歌山県 鳥取県 島根県 岡山県 広島県 山口県 徳島県 香川県 愛媛県 高知県 福岡県 佐賀県 長崎県
+熊本県 大分県 宮崎県 鹿児島県 沖縄県`);
+
+/** Too wide for a pin. */
+export const REGIONS = [
+  ...PREFECTURES,
+  ...PREFECTURES.map((name) => name.replace(/[都府県]$/, '')),
+  ...wordsOf(`
+日本 全国 都内 関東 関西 東北 北陸 東海 九州 四国 信州 湘南 伊豆 瀬戸内 札幌 仙台 横浜 川崎 名古屋 神戸 北九州 韓国 ソウル 釜山 台湾 台北 香港 上海 タイ バンコク
+ベトナム シンガポール ハワイ パリ ロンドン ニューヨーク フランス イタリア 서울 부산 제주 대구 台中 台南 高雄 北京
+japan tokyo kyoto osaka yokohama nagoya kobe fukuoka sapporo hokkaido okinawa hiroshima korea seoul busan taiwan taipei hong_kong
+shanghai beijing china thailand bangkok chiang_mai vietnam hanoi saigon singapore bali kuala_lumpur manila india delhi mumbai dubai
+istanbul uk england scotland wales ireland london manchester liverpool leeds bristol birmingham brighton edinburgh glasgow dublin
+france paris lyon italy rome milan florence venice naples spain madrid barcelona seville portugal lisbon porto germany berlin munich
+amsterdam brussels copenhagen stockholm oslo helsinki vienna prague budapest athens greece iceland switzerland europe asia
+usa us america new_york new_york_city nyc ny la los_angeles san_francisco sf chicago seattle portland austin boston miami denver
+nashville new_orleans san_diego philadelphia washington dc atlanta houston dallas las_vegas california ca texas tx oregon florida hawaii honolulu
+canada toronto vancouver montreal mexico mexico_city cdmx australia sydney melbourne brisbane perth new_zealand auckland cape_town`),
+];
+
+/** Districts and small towns that people name with no 区, 町 or 駅 to show what they are. */
+export const DISTRICTS = wordsOf(`
+渋谷 新宿 池袋 原宿 表参道 青山 南青山 恵比寿 代官山 中目黒 目黒 五反田 品川 六本木 麻布十番 西麻布 赤坂 広尾 白金 銀座 有楽町 日比谷 新橋 虎ノ門 丸の内 日本橋
+人形町 神田 神保町 秋葉原 御茶ノ水 上野 浅草 蔵前 押上 両国 錦糸町 清澄白河 門前仲町 築地 月島 豊洲 お台場 谷中 根津 日暮里 北千住 赤羽 巣鴨 神楽坂 飯田橋 四ツ谷
+高田馬場 新大久保 代々木 代々木上原 下北沢 三軒茶屋 学芸大学 自由が丘 二子玉川 中野 高円寺 阿佐ヶ谷 荻窪 西荻窪 吉祥寺 三鷹 立川 八王子 町田 蒲田 大宮 浦和 川越
+みなとみらい 元町 中華街 野毛 関内 鎌倉 江ノ島 逗子 葉山 箱根 熱海 小田原 軽井沢 日光 那須 草津 河口湖 松本 金沢 高山 伊勢 大須 栄 名駅 梅田 難波 なんば 心斎橋 堀江
+中崎町 北浜 天満 天王寺 新世界 道頓堀 鶴橋 祇園 嵐山 河原町 烏丸 東山 伏見 宇治 三宮 北野 有馬 姫路 倉敷 尾道 宮島 高松 松山 道後 博多 天神 中洲 薬院 大名 糸島 太宰府
+別府 由布院 湯布院 那覇 石垣島 宮古島 小樽 函館 富良野 すすきの 盛岡 明洞 弘大 聖水 江南 성수 홍대 강남 연남동 명동 이태원 을지로
+shibuya shinjuku harajuku omotesando ginza asakusa ueno ebisu daikanyama nakameguro shimokitazawa kichijoji koenji roppongi akihabara
+ikebukuro tsukiji kamakura hakone nikko nara kanazawa gion arashiyama namba umeda dotonbori hongdae gangnam seongsu itaewon myeongdong
+soho shoreditch hackney dalston islington camden brixton peckham clapham battersea chelsea mayfair marylebone fitzrovia covent_garden
+notting_hill borough bermondsey spitalfields clerkenwell greenwich kensington hampstead chinatown manhattan brooklyn queens williamsburg
+bushwick greenpoint harlem tribeca east_village west_village lower_east_side midtown astoria silver_lake santa_monica hollywood koreatown
+marais le_marais montmartre trastevere kreuzberg mitte alfama fitzroy surry_hills newtown bondi ubud canggu`);

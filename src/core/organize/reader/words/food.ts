@@ -1,0 +1,52 @@
+/** Things to eat and drink, whether made at home or ordered. */
+export const DISHES = `
+ラーメン らーめん 中華そば つけ麺 油そば まぜそば 担々麺 うどん そば 蕎麦 焼きそば 寿司 鮨 すし 刺身 海鮮 海鮮丼 丼 天ぷら 天丼 うなぎ 鰻 とんかつ
+カツ丼 親子丼 牛丼 唐揚げ からあげ 焼肉 焼き肉 焼き鳥 焼鳥 やきとり 串カツ 串揚げ ホルモン 牛タン もつ鍋 すき焼き しゃぶしゃぶ 鍋 おでん 餃子 炒飯
+チャーハン 麻婆豆腐 小籠包 点心 火鍋 お好み焼き たこ焼き もんじゃ おにぎり おむすび 弁当 味噌汁 カレー スパイスカレー ビリヤニ ハンバーグ ステーキ
+オムライス ナポリタン パスタ ピザ ピッツァ グラタン リゾット シチュー コロッケ ハンバーガー バーガー サンドイッチ サンド トースト タコス サラダ スープ
+パン 食パン クロワッサン ベーグル カンパーニュ ドーナツ スコーン マフィン カヌレ ケーキ チーズケーキ パンケーキ ホットケーキ モンブラン タルト プリン
+パフェ クレープ ワッフル クッキー チョコ チョコレート ティラミス シュークリーム マカロン ジェラート アイス ソフトクリーム かき氷 スイーツ デザート
+焼き菓子 和菓子 お菓子 おやつ 大福 団子 どら焼き たい焼き あんみつ わらび餅 抹茶 ほうじ茶 紅茶 コーヒー 珈琲 ラテ エスプレッソ クリームソーダ
+ビール クラフトビール ワイン 日本酒 カクテル ウイスキー 牡蠣 まぐろ マグロ 和牛 チキン チーズ いちご 苺 キムチ サムギョプサル 冷麺 ジンギスカン
+ramen udon soba noodle sushi sashimi tempura katsu yakitori gyoza dumpling dim_sum bao pho banh_mi curry biryani pad_thai
+pizza pasta risotto gnocchi lasagne lasagna tapas paella taco burrito burger sandwich steak bbq barbecue brisket kebab
+falafel hummus oyster seafood lobster salmon prawn shrimp chicken pork beef lamb tofu soup salad stew rice fries cheese
+bread sourdough bagel croissant pastry bun toast pancake waffle donut doughnut cake cheesecake cookie brownie pie tart
+scone muffin pudding tiramisu gelato ice_cream chocolate dessert matcha coffee espresso latte flat_white cappuccino tea
+wine beer cocktail whisky vegan vegetarian hot_dog kimchi
+커피 디저트 케이크 빵 국밥 냉면 파스타 삼겹살 치킨 떡볶이 찌개 咖啡 甜點 甜点 蛋糕 火鍋 火锅 拉麵 拉面 牛肉麵 小吃`;
+
+export const EATERIES = `
+カフェ 喫茶 喫茶店 純喫茶 珈琲店 茶房 茶屋 茶寮 甘味処 レストラン 食堂 定食 居酒屋 酒場 立ち飲み 角打ち バー バル ビストロ トラットリア
+オステリア ダイニング ダイナー 割烹 料亭 懐石 小料理 屋台 ベーカリー パン屋 ブーランジェリー パティスリー ケーキ屋 洋菓子店 ロースター 麺屋 麺処
+製麺 飯店 町中華 ランチ ディナー モーニング ブランチ アフタヌーンティー ビュッフェ 食べ放題 飲み放題 食べ歩き テイクアウト グルメ
+cafe café caffè coffee_shop roastery roaster restaurant bistro brasserie trattoria osteria pizzeria taqueria izakaya diner
+deli bakery bakehouse patisserie boulangerie pub bar brewery taproom steakhouse eatery canteen tavern brunch omakase
+street_food food_truck afternoon_tea fine_dining
+맛집 카페 식당 베이커리 술집 餐廳 餐厅 咖啡廳 咖啡店 咖啡馆 美食`;
+
+export const DINING_CUES = `
+食べログ ぐるなび ホットペッパー ミシュラン 百名店 外食 実食 飲食店 名店 食レポ 注文 着丼 完食 替え玉 店主 大将 ごちそうさま ご馳走様 はしご酒 麺活 カフェ活
+tabelog michelin yelp foodie eats menu ordered waiter dining where_to_eat tasting_menu happy_hour barista takeaway takeout 探店`;
+
+export const MEAL_HINTS = `
+美味し おいし うまい 旨 絶品 食べ いただき 頂き 濃厚 ジューシー 食感 出汁 麺 肉 料理 ごはん ご飯 ドリンク お酒 和食 洋食 中華 イタリアン フレンチ
+韓国料理 メニュー コース カウンター シェフ 行列 コンビニ 新商品 味 飲み 呑み
+food eat ate eating delicious tasty yummy crispy flavour flavor dish meal lunch dinner breakfast snack drink chef plate bite
+sauce broth spicy fried grilled roast taste 맛있 메뉴 好吃`;
+
+export const COOKING = `
+レシピ 作り置き つくりおき 自炊 おうちごはん 家ごはん 手料理 献立 簡単レシピ 時短レシピ 節約レシピ 離乳食 幼児食 お菓子作り パン作り お弁当 副菜 常備菜
+おうちカフェ 家庭料理 手作りおやつ
+recipe baking meal_prep mealprep home_cooking homecooking air_fryer airfryer slow_cooker instant_pot one_pot one_pan
+레시피 집밥 요리 食譜 食谱 家常菜`;
+
+export const COOKING_CUES = `
+材料 作り方 大さじ 小さじ 適量 少々 人分 フライパン レンジ レンチン オーブン 炊飯器 予熱 下味 下ごしらえ 中火 弱火 強火 調味料 薄力粉 強力粉 片栗粉 みりん
+ingredient tbsp tsp tablespoon teaspoon preheat whisk simmer saute marinate knead how_to_make weeknight
+재료 만들기 만드는 큰술 做法`;
+
+export const COOKING_HINTS = `
+作りました 作った 作って 作れ 作る 焼きました 焼いた 焼いて 焼くだけ 混ぜ 炒め 煮込 茹で 漬け 加熱 冷蔵庫 冷凍 手作り 簡単 時短 おかず 晩ごはん 晩ご飯 夕飯 発酵 おうち
+cook cooking bake homemade i_made stir chop mix boil oven pan skillet dough flour garlic onion butter fridge leftover
+serves from_scratch at_home batch easy blend loaf method`;

@@ -1,0 +1,88 @@
+export interface Found<Meaning> {
+  word: string;
+  meaning: Meaning;
+}
+
+export type Lexicon<Meaning> = (text: string) => Found<Meaning>[];
+
+const RUN = /#?[a-z\u00e0-\u017f]+|[\u3005\u3041-\u30fc\u4e00-\u9fff\uac00-\ud7a3]+/g;
+const KATAKANA = /[ァ-ー]/;
+const LONGEST_PHRASE = 3;
+const SHORTEST_IN_HASHTAG = 4;
+const LONGEST_HASHTAG = 40;
+
+/** The words of a list, which spaces separate. An underscore joins the words of a phrase. */
+export const wordsOf = (list: string): string[] =>
+  list
+    .trim()
+    .split(/\s+/)
+    .map((word) => word.replace(/_/g, ' '));
+
+/**
+ * Finds known words in a text, the longest first, so that パンツ is not パン. It looks words up in a table, since an
+ * interpreter would try every branch of one large regex at every character.
+ */
+export function lexicon<Meaning>(lists: [words: string, meaning: Meaning][]): Lexicon<Meaning> {
+  const known = new Map<string, Found<Meaning>>();
+  const longestFrom = new Map<string, number>();
+  const phraseStarts = new Set<string>();
+  for (const [list, meaning] of lists) {
+    for (const word of wordsOf(list)) {
+      known.set(word, { word, meaning });
+      longestFrom.set(word.charAt(0), Math.max(word.length, longestFrom.get(word.charAt(0)) ?? 0));
+      if (word.includes(' ')) phraseStarts.add(word.slice(0, word.indexOf(' ')));
+    }
+  }
+  const singular = (word: string): Found<Meaning> | undefined =>
+    known.get(word) ??
+    (word.endsWith('s')
+      ? (known.get(word.slice(0, -1)) ?? known.get(word.replace(/ies$/, 'y').replace(/(?<=[hosx])es$/, '')))
+      : undefined);
+
+  function unspaced(run: string, found: Found<Meaning>[]): void {
+    for (let at = 0; at < run.length; at++) {
+      for (let size = Math.min(longestFrom.get(run.charAt(at)) ?? 0, run.length - at); size > 0; size--) {
+        const match = known.get(run.slice(at, at + size));
+        if (!match) continue;
+        const insideLoanword = size <= 2 && KATAKANA.test(run.charAt(at)) && KATAKANA.test(run.charAt(at + size));
+        if (insideLoanword) break;
+        found.push(match);
+        at += size - 1;
+        break;
+      }
+    }
+  }
+
+  function hashtag(tag: string, found: Found<Meaning>[]): void {
+    const whole = singular(tag);
+    if (whole) return void found.push(whole);
+    let head: Found<Meaning> | undefined;
+    let tail: Found<Meaning> | undefined;
+    for (let size = Math.min(tag.length - 2, LONGEST_HASHTAG); size >= SHORTEST_IN_HASHTAG; size--) {
+      head ??= known.get(tag.slice(0, size));
+      tail ??= singular(tag.slice(-size));
+    }
+    if (head) found.push(head);
+    if (tail) found.push(tail);
+  }
+
+  return (text) => {
+    const runs = text.toLowerCase().match(RUN) ?? [];
+    const found: Found<Meaning>[] = [];
+    for (let i = 0; i < runs.length; i++) {
+      const run = runs[i] ?? '';
+      if (run.charAt(0) === '#') hashtag(run.slice(1), found);
+      else if (run >= '\u3000') unspaced(run, found);
+      else {
+        for (let size = phraseStarts.has(run) ? LONGEST_PHRASE : 1; size > 0; size--) {
+          const match = singular(size === 1 ? run : runs.slice(i, i + size).join(' '));
+          if (!match) continue;
+          found.push(match);
+          i += size - 1;
+          break;
+        }
+      }
+    }
+    return found;
+  };
+}
