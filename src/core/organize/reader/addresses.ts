@@ -14,13 +14,15 @@ const BLOCK = new RegExp(
   `(?:\\d{1,2}|[一二三四五六七八九十]{1,3})丁目(?: ?-?\\d{1,4}(?:(?:${DASH}|番地?)\\d{1,4}){0,2}(?:番地?|号)?)?|\\d{1,5}(?:(?:${DASH}|番地?)\\d{1,4}){0,3}(?:番地?|号)?`,
   'g',
 );
-const COUNTER = /^(?:[\d:%/~条選分円年月日時軒店位名人個枚本杯品種泊歳代回階周件つヶか泊万千度号線館]|\.\d|[a-z]{1,2}\b|出口|スポット)/;
+const COUNTER =
+  /^(?:[\d:%/~条選分円年月日時軒店位名人個枚本杯品種泊歳代回階周件つヶか泊万千度号線館]|\.\d|[a-z]{1,2}\b|出口|スポット)/;
 const JAPANESE_RUN = /(?:[々ぁ-ー一-鿿]|\d{1,2}条|(?<=[都道府県市区郡町村]) ){2,45} ?$/;
 const PREFECTURE = new RegExp(`(?:${PREFECTURES.join('|')})(?=.{1,9}[市区町村郡])`);
 const MUNICIPALITY = /(?:さいたま|つくば|いわき|ひたちなか|あきる野|ふじみ野|うるま|[々ァ-ヶ一-鿿]{1,7})[市区郡町村]/;
 const SENTENCE_WORD = /にある|です|ます|した|から|まで|おすすめ|人気|徒歩|駅|[はをでがに]/;
 const POSTAL_CODE = /(?:〒 ?\d{3}-?\d{4}|\d{3}-\d{4}) ?$/;
-const BUILDING = /^ ?(?:(?![はをでに])[^。、,()!?/|@#:「『【\ud800-\udfff]){0,30}(?:\d(?:F\b|階|号室)|B\d\b|ビル|館|タワー|ハイツ|マンション|プラザ|[^店]内(?= |$))/;
+const BUILDING =
+  /^ ?(?:(?![はをでに])[^。、,()!?/|@#:「『【\ud800-\udfff]){0,30}(?:\d(?:F\b|階|号室)|B\d\b|ビル|館|タワー|ハイツ|マンション|プラザ|[^店]内(?= |$))/;
 
 function japanese(text: string, stated: boolean): Span | null {
   if (!/[市区町村郡]|丁目|[一-鿿]\d{1,2}[-−ー]/.test(text)) return null;
@@ -56,13 +58,13 @@ const HOUSE = '(?:(?:Unit|Shop|Suite|Arch|Level) \\w{1,4},? )?(?<![\\w$£€:.])
 const POSTCODE = '[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}\\b|[A-Z]{2} \\d{5}\\b';
 const WESTERN = new RegExp(
   [
-    `${HOUSE},? (?:(?:${WORD}|\\d{1,3}(?:st|nd|rd|th)) ){1,4}(?:${STREET})\\b(?:\\.(?=,))?`,
+    `${HOUSE},? (?:(?:${WORD}|\\d{1,3}(?:st|nd|rd|th)) ){1,4}(?:${STREET}|Soi|Route)\\b(?:\\.(?=,| [A-Z]{1,2}\\b)| \\d{1,3}(?=,))?`,
     `${HOUSE} (?:Broadway|Bowery)\\b`,
     `${HOUSE},? (?:bis )?(?:${LEADING_STREET})${STREET_NAME}`,
     `\\b(?:${LEADING_STREET})${STREET_NAME},? (?:No\\. ?)?\\d{1,4}[A-Za-z]?\\b`,
-    `(?:${WORD} )?[A-Z][a-zäöüé]{0,20}(?:[sS]tra(?:ß|ss)e|[sS]tr\\.|gasse|platz|allee|damm|straat|gracht|gade|gatan) \\d{1,4}[a-z]?\\b`,
+    `(?:${WORD} (?=Str|Platz|Allee))?\\b(?=[A-Z])[A-Za-zäöüé]{0,20}(?:[sS]tra(?:ß|ss)e|[sS]tr\\.|gasse|[pP]latz|[aA]llee|weg|ufer|damm|straat|gracht|gade|gatan) \\d{1,4}[a-z]?\\b`,
     `\\b\\d{1,2}(?:[- ][Cc]home)?[- ]\\d{1,2}-\\d{1,3},? ${WORD}(?=[, ])`,
-    `${HOUSE},? ${WORD}(?:-ro|-gil|-?cho|-?machi)\\b`,
+    `${HOUSE},? ${WORD}(?: \\d{1,3}[a-z]{0,3})?(?:-ro|-daero|-gil|-?cho|-?machi)\\b(?: \\d{1,3}[a-z]{0,3}-gil)?`,
     `${HOUSE} ${WORD}(?:,? ${WORD}){0,5},? (?:${POSTCODE})`,
     `(?:${WORD} ){1,3}(?:${STREET})(?:, ${WORD}(?: ${WORD})?){0,3},? (?:${POSTCODE})`,
   ].join('|'),
@@ -81,13 +83,17 @@ function western(text: string): Span | null {
 
 const KOREAN =
   /(?:(?:서울|부산|대구|인천|광주|대전|울산|경기|강원|제주|[충전경][남북청라상])[가-힣]{0,6} ?)?(?:[가-힣]{1,5}[시군구] ?){1,2}(?:[가-힣]{1,5}[읍면] )?[가-힣\d]{1,12}(?:로|길|동|가) ?(?:\d{1,3}[가-힣]?길 ?)?\d{1,4}(?:-\d{1,4})?(?:,? (?:지하 ?)?\d{1,2}층)?/;
-const CHINESE = /[一-鿿]{2,3}[市縣县区區][一-鿿]{1,16}(?:路|街|道|巷|胡同)[一-鿿]{0,3}(?:\d{1,4}[段巷弄]){0,3}\d{1,4}(?:[-之]\d{1,3})?[號号](?:\d{1,2}[樓楼])?/;
+const CHINESE =
+  /[一-鿿]{2,3}[市縣县区區][一-鿿]{1,16}(?:路|街|道|巷|胡同)[一-鿿]{0,3}(?:\d{1,4}[段巷弄]){0,3}\d{1,4}(?:[-之]\d{1,3})?[號号](?:\d{1,2}[樓楼])?/;
+
+const ADDRESS_SHAPE =
+  /^\d[\w/-]{0,8},? [A-ZÀ-Ý]|[A-Za-z] \d{1,5}\w?(?:,|$)|, .{0,40}\d{4}|[市区町村郡區縣路시구].{0,20}\d|\d-\d/;
 
 function span(match: RegExpExecArray | null): Span | null {
   return match && [match.index, match.index + match[0].length];
 }
 
-/** The street address in a line. One that a label has `stated` to be an address needs only a number. */
+/** The street address in a line. One that a label has `stated` to be an address needs only a rough shape. */
 export function findAddress(text: string, stated: boolean): Address | null {
   if (!/\d|丁目/.test(text)) return null;
   const found =
@@ -96,6 +102,7 @@ export function findAddress(text: string, stated: boolean): Address | null {
     span(/[가-힣]/.test(text) ? KOREAN.exec(text) : null) ??
     western(text);
   if (found) return { text: text.slice(...found).slice(0, LIMITS.address), before: text.slice(0, found[0]) };
-  const isAddress = stated && /\p{L}{2}/u.test(text) && !/駅|徒歩|\bmin|station|http|@|\d(?:F|階)$|^\D*[A-Z]\d+\b\D*$/i.test(text);
+  const isAddress =
+    stated && ADDRESS_SHAPE.test(text) && !/駅|徒歩|\bmin|station|http|@|\d(?:F|階)$|^\D*[A-Z]\d+\b\D*$/i.test(text);
   return isAddress ? { text: text.replace(/ ?[(|#\ud800-\udfff].*/, '').slice(0, LIMITS.address), before: '' } : null;
 }

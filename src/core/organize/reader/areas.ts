@@ -11,7 +11,8 @@ export const findAreaWords = lexicon([
   [joined(DISTRICTS), 'district'],
 ]);
 
-const BY_SUFFIX = /^(?:[々ァ-ー一-鿿]{1,12}(?:[市区町村郡県駅]|エリア|周辺)|.{2,24} (?:station|city|prefecture|county)|[a-z]{1,2}\d{1,2}[a-z]?|[가-힣]{1,4}[구동역])$/;
+const BY_SUFFIX =
+  /^(?:[々ァ-ー一-鿿]{1,12}(?:[市区町村郡県駅]|エリア|周辺)|.{2,24} (?:station|city|prefecture|county)|[a-z]{1,2}\d{1,2}[a-z]?|[가-힣]{1,4}[구동역])$/;
 const WARD_AND_TOWN = /^[一-鿿]{2,8}[市区][々ヶケノ一-鿿]{1,8}(?<![店館園場所寺社屋堂])$/;
 const partsOf = (text: string): string[] => text.split(/ ?[,・/、|] ?|(?<=[^ -~]) /).filter(Boolean);
 
@@ -33,7 +34,9 @@ function stationsIn(text: string): string[] {
   const japanese = text.includes('駅') ? [...text.matchAll(STATION)] : [];
   const english = text.includes('tation') ? [...text.matchAll(ENGLISH_STATION)] : [];
   return [
-    ...japanese.map(([, name = '']) => `${name.replace(RAILWAY, '')}駅`).filter((name) => !/^(?:道の|.?)駅$/.test(name)),
+    ...japanese
+      .map(([, name = '']) => `${name.replace(RAILWAY, '')}駅`)
+      .filter((name) => !/^(?:道の|.?)駅$/.test(name)),
     ...english.map(([, name = '']) => `${name.replace(/^(?:The|Near|From|Nearest|JR) /, '')}Station`),
   ].filter((name) => name !== 'Station');
 }
@@ -65,6 +68,10 @@ export function readArea(lines: Line[]): string | null {
   const all = lines.map((line) => line.text).join('\n');
   const story = all.replace(/#\S+/g, '');
   return (
-    directions[0] ?? only(lines.flatMap(statedArea)) ?? only(stationsIn(story)) ?? soleDistrict(story) ?? soleDistrict(all)
+    directions[0] ??
+    only(lines.flatMap(statedArea)) ??
+    only(stationsIn(story)) ??
+    soleDistrict(story) ??
+    soleDistrict(all)
   );
 }

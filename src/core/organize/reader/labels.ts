@@ -11,7 +11,7 @@ const LABELS: Record<Field, string> = {
     name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot
     상호 상호명 가게 가게명 가게이름 매장명 이름 店家 店家名稱 名稱 餐廳 餐厅`,
   address: `住所 所在地 店舗住所 アドレス address addr add adresse dirección indirizzo 주소 地址`,
-  location: `場所 ところ ロケーション 撮影地 撮影場所 location where place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,
+  location: `場所 ところ ロケーション 撮影地 撮影場所 location where wo où dónde dove lieu place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,
   area: `エリア 地域 area neighbourhood neighborhood district`,
   access: `アクセス 最寄り駅 最寄駅 最寄り 最寄 交通 交通手段 行き方 access station nearest_station nearest_tube tube subway metro getting_there 교통`,
   detail: `営業時間 営業日 営業 時間 定休日 定休 休み 休業日 休館日 開館時間 拝観時間 電話 電話番号 予約 予算 料金 価格 値段 入場料 入館料 拝観料 駐車場 席数 座席 席 支払い
@@ -31,19 +31,43 @@ const FIELDS = new Map(
 export const LABEL_AHEAD =
   /(?<=[^\n【《[])(?:(?=[【《[](?:店名|住所|所在地|場所|アクセス|営業時間|定休日)[】》\]])|(?<![舗店お寄])(?=(?:店名|住所|所在地|場所|アクセス|最寄り?駅|営業時間|定休日|電話(?:番号)?|주소|영업시간|地址|\b(?:Address|Location|Where|(?<!g )Hours|TEL|Tel)) ?:))/g;
 
-const WRAPPED = /^[【《〈[(<「『] ?([^】》〉\])>」』]{1,24})[】》〉\])>」』] ?:?/;
-const BEFORE_COLON = /^([\p{L} ]{1,24})(?:[^\p{L}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[→▶▷⇒➡|/]|\.{3}|- ))/u;
+const WRAPPED = /^[【《〈〖[(<「『] ?([^】》〉〗\])>」』]{1,24})[】》〉〗\])>」』] ?:?/;
+const BEFORE_SIGN =
+  /^([\p{L} ]{1,24})(?:[^\p{L}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[?→▶▷▸►⇒⇨➡➤☞>|/—–=]|\.{3}|- ))/u;
 /** Only the labels of spaceless scripts are clear with no colon: "Shop now" has none. */
-const BEFORE_SPACE = /^([\u3041-\u9fff\uac00-\ud7a3]{2,8}|TEL)(?=[^\p{L}\p{N}]|\d)/u;
+const BEFORE_SPACE = /^([\u3041-\u9fff\uac00-\ud7a3]{2,8}|[A-Z]{3,8}(?! [A-Z]{2}))(?=[^\p{L}\p{N}]|\d)/u;
+/** Labels that people make up, known by how they end. */
+const ENDINGS: [RegExp, Field][] = [
+  [
+    /^(?:今回|本日|今日|紹介|ご紹介|動画).{0,10}(?:お店|店舗|場所|宿|施設|スポット)(?:はこちら|情報)?$|^(?:お店|店舗).{0,4}こちら$/,
+    'heading',
+  ],
+  [/^旧|移転前|^(?:old|former|previous) /, 'aside'],
+  [/^[^の]{1,4}(?:住所|所在地)$|^(?:new|full|street) address$/, 'address'],
+  [
+    /^(?:[^の]{1,6}(?:店名|[園館場]名)|(?:購入|訪問|利用|取材|撮影|紹介)(?:した)?(?:お?店舗?|先|協力)|[行泊].{0,3}た(?:お店|宿|ところ)|民宿|旅館|ホテル|カフェ|飯店|the (?:spot|place)|stayed at|stay|where (?:we|i|to) \w+)$/,
+    'name',
+  ],
+  [/(?:時間|料金|[料代費價价])$|^(?:close|time|entry|tickets?|vibe|tip|wait)$/, 'detail'],
+];
 
 export function readLabel(text: string): { field: Field; value: string } | null {
-  for (const form of [WRAPPED, BEFORE_COLON, BEFORE_SPACE]) {
+  for (const form of [WRAPPED, BEFORE_SIGN, BEFORE_SPACE]) {
     const match = form.exec(text);
-    const field = FIELDS.get(match?.[1]?.trim().toLowerCase() ?? '');
-    if (!match || !field) continue;
-    if (form === BEFORE_SPACE && (field === 'name' || field === 'heading') && !/名|情報|今回|상호/.test(match[0])) continue;
+    const label = match?.[1]?.trim().toLowerCase();
+    if (!match || !label) continue;
+    const field = FIELDS.get(label) ?? (form === BEFORE_SPACE ? null : ENDINGS.find(([end]) => end.test(label))?.[1]);
     const value = text.slice(match[0].length).trim();
-    return { field: field === 'heading' && /\p{L}/u.test(value) && /店/.test(match[0]) ? 'location' : field, value };
+    if (!field) continue;
+    // "ホテル" and "Café" open names as well as label them, so they need a sign and a value.
+    const isWeak = form === BEFORE_SPACE || (form === BEFORE_SIGN && !value && !text.includes(':'));
+    if (
+      isWeak &&
+      (field === 'name' || field === 'heading') &&
+      !/名|情報|店舗|今回|紹介|こちら|本日の|今日の|상호|shop|name|info|detail/.test(label)
+    )
+      continue;
+    return { field: field === 'heading' && /\p{L}/u.test(value) && label.includes('店') ? 'location' : field, value };
   }
   return null;
 }

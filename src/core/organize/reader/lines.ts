@@ -17,35 +17,16 @@ export interface Line {
 const MAX_LINES = 400;
 const MAX_LINE = 400;
 
-const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2064\ufe0e\ufe0f\ufeff]/g;
-const FIRST_OF_CIRCLED = [0x278a, 0x2780, 0x2776, 0x2460];
-const MEDALS = ['🥇', '🥈', '🥉'];
-
-/** Ordinary widths, no invisible characters, and ①, 1️⃣ and 🥇 all as "1. ". */
-export function clean(text: string): string {
-  return text
-    .replace(INVISIBLE, '')
-    .replace(/[①-⑳❶-➓]/g, (sign) => {
-      const code = sign.charCodeAt(0);
-      return `\n${code + 1 - (FIRST_OF_CIRCLED.find((first) => first <= code) ?? code)}. `;
-    })
-    .replace(/(\d)\u20e3/g, '\n$1. ')
-    .replace(/🥇|🥈|🥉/g, (medal) => `\n${MEDALS.indexOf(medal) + 1}. `)
-    .normalize('NFKC')
-    .replace(/[\t \u2800\u1160]+/g, ' ')
-    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
-    .replace(/\n ?\n(?=\d{1,2}\. )/g, '\n');
-}
-
 const PIN = /📍|📌|🏠|🏡|🏪|🏨|🏢|🗺/;
 const SIGN_AHEAD = /(?<=[\p{L}\p{N}.!?)」』】] ?|\p{So} )(?=📍|📌|🏠|🚃|🚉|⏰|🕐|☎|📞)/gu;
 const TRAVEL_SIGN = /🚃|🚉|🚇|🚊|🚋|🚶/;
 const DETAIL_SIGN = /⏰|⌚|\ud83d[\udd50-\udd67]|☎|📞|💰|💴|🈺|🗓|📅|🅿/;
-const DECORATION = /^(?:[^\p{L}\p{N}@#「『【《〈[("“<〒¥$£€]|ー)+/u;
+const DECORATION = /^(?:[^\p{L}\p{N}@#「『【《〈〖[("“<〒¥$£€]|ー)+/u;
 const NUMBER =
-  /^(?:(?:no\.? ?|#|spot ?|stop ?)\d{1,2}\b[.:)]?|[[(【<]第?\d{1,2}(?:位|[軒件店]目)?[\])】>]|第?\d{1,2}(?:位|[軒件店つ]目|店舗目|[ヶか]所目)[はの]?|\d{1,2}(?:[.)、:/|](?!\d)|\. | [-–—|] )|0\d )/i;
+  /^(?:(?:no\.? ?|#|spot ?|stop ?)\d{1,2}\b[.:)]?|[[(【<]第?\d{1,2}(?:位|[軒件店]目)?[\])】>]|(?:slides?|pics?|photos?) ?\d[\d,&-]{0,5}[.:)]?|(?:\d{1,2}[,、・~〜-]){0,3}第?\d{1,2}(?:位|[軒件店つ枚]目|店舗目|[ヶか]所目)[はの]?|\d{1,2}(?:[.)、:/|](?!\d)|\. | [-–—|] )|0\d )/i;
 const TIME = /^\(?(?:\d{1,2}:)?\d{1,2}:\d\d\)?(?! ?(?:[-~〜–] ?\d|[ap]m\b|:|\d))/i;
-const OPENING_HOURS = /\d(?::\d\d|時半?| ?[ap]m) ?(?:[-~〜–ー]|to|から) ?翌?\d|^0\d{1,3}-\d{2,4}-\d{4}$|定休|^(?:open|closed)\b/i;
+const OPENING_HOURS =
+  /\d(?::\d\d|時半?| ?[ap]m) ?(?:[-~〜–ー]|to|から) ?翌?\d|^0\d{1,3}-\d{2,4}-\d{4}$|定休|^(?:open|closed)\b/i;
 const DIRECTIONS =
   /徒歩 ?約?\d|駅.{0,12}(?:徒歩|直結|すぐ|\d分)|\bmin(?:ute)?s?'? (?:walk|from)\b|\S\S駅$|\S\S Station$|번 출구/;
 

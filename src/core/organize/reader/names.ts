@@ -1,3 +1,4 @@
+import { fold } from '../../text/fold';
 import { findAreaWords, isArea } from './areas';
 import { findTopicWords } from './words/topics';
 
@@ -6,16 +7,16 @@ const MAX_NAME = 50;
 export const HANDLE = /(?<![\w.])@(\w(?:[\w.]{0,28}\w)?)/;
 const LINK = /https?:\/\/\S+/g;
 const QUOTED = /[「『“"]([^」』”"]{1,50})[」』”"]/;
-const BRACKETED = /[【《〈[<]([^】》〉\]>]{1,50})[】》〉\]>]/g;
+const BRACKETED = /[【《〈〖[<]([^】》〉〗\]>]{1,50})[】》〉〗\]>]/g;
 const SEPARATOR = / [-–—~·•/] | ?[|—→⇒] ?|: ?|, |、|\.{3}|(?<=[^ -~])[/]|[/](?=[^ -~])|[\ud800-\udfff\u2190-\u2bff]+/;
 const EDGES = /^[^\p{L}\p{N}]+|(?<![^\p{L}\p{N}])[^\p{L}\p{N}]+$/gu;
 
 const JAPANESE_SENTENCE =
-  /[。¥]|\d円|です|ます|ました|でした|ません|ください|下さい|[いきみべり]たい|すぎ|過ぎ|(?:った|いた|きた|ない|てる|てね|だよ|よね|かな|しい|して|って|から|けど|こちら|最高|注意|必須|必見|[ぁ-ん]の?は)$|[一-鿿ァ-ー]を|おすすめ|オススメ|\d選|まとめ|保存|フォロー|プロフ|チャンネル|습니다|[어아해세네에예]요/;
+  /[。¥]|\d円|です|ます|ました|でした|ません|ください|下さい|[いきみべり]たい|すぎ|過ぎ|(?:った|いた|きた|ない|てる|てね|だよ|よね|かな|しい|して|って|から|けど|こちら|最高|注意|必須|必見|[ぁ-ん]の?は)$|[一-鿿ァ-ー]を|おすすめ|オススメ|\d選|お知らせ|[^\d] \d{3,4}$|まとめ|保存|フォロー|プロフ|チャンネル|습니다|[어아해세네에예]요/;
 const ENGLISH_SENTENCE =
   /[$£€]\d|\d\/\d|\b(?:i|we|you|your|it|it's|is|are|was|were|this|these|that|here|follow|subscribe|save|link|comment|tag|click|dm|thanks|sponsored|gifted)\b/i;
 const NOT_A_NAME =
-  /^(?:pr|ad|vlog|shorts?|new|op|ed|intro(?:duction)?|outro|opening|ending|start|bonus|recap|summary|(?:final )?(?:thoughts|verdict|ranking)|wrap.?up|conclusion|tips?|day ?\d+|part ?\d+|instagram|tiktok|youtube|google ?(?:maps?|マップ)|maps?|食べログ|네이버 ?지도|카카오맵|オープニング|エンディング|はじめに|おわりに|さいごに|最後に|目次|おまけ|感想|総評|移動|出発|到着|外観|内観|店内|自宅|おうち|home|online|オンライン.*|.{0,4}(?:限定|版|編|日目)|[\d\W_]+)$/i;
+  /^(?:pr|ad|vlog|shorts?|new|op|ed|intro(?:duction)?|outro|opening|ending|start|bonus|recap|summary|(?:final )?(?:thoughts|verdict|ranking)|wrap.?up|conclusion|tips?|day ?\d+|part ?\d+|instagram|tiktok|youtube|google ?(?:maps?|マップ)|maps?|食べログ|네이버 ?지도|카카오맵|オープニング|エンディング|はじめに|おわりに|さいごに|最後に|目次|おまけ|感想|総評|移動|出発|到着|外観|内観|店内|公式|速報|新|旧|住所|address|自宅|我が家|実家|(?:my|our) .*|おうち|home|online|オンライン.*|.{0,4}(?:限定|版|編|日目)|\P{L}+)$/iu;
 /** Words that describe places and never tell one from another. */
 const FILLER =
   /巡り|めぐり|好き|部|活|記録|日記|女子|男子|専門店|人気|話題|老舗|絶品|穴場|隠れ家|古民家|レトロ|おしゃれ|オシャレ|最新|新|激|店|屋|さん|スタグラム|デート|子連れ|[のなとでい]|\b(?:the|best|top|new|good|great|my|in|of|and|a|spots?|shops?|guide|review|hidden|gems?|japanese|italian|french|korean|thai|chinese|mexican|indian)\b|[^\p{L}]/gu;
@@ -28,13 +29,17 @@ export function isGeneric(text: string): boolean {
   return /^(?:e?s)?$/.test(rest.replace(FILLER, ''));
 }
 
-const NAMING_END = /.(?:[店屋亭庵軒堂家房館園寺宮社城荘苑湯舎處処滝湖岬山島橋塔丘]|珈琲|食堂|酒場|ホテル|タワー|パーク|市場|温泉|海岸|渓谷|高原|牧場|製麺所)$/;
-const NAMING_START = /^(?:喫茶|珈琲|麺屋|麺処|らーめん|中華そば|鮨|割烹|酒場|食堂|ビストロ|トラットリア|パティスリー|ブーランジェリー|ホテル|カフェ|茶房|茶寮|焼肉|焼鳥|炭火)./;
-const NAMING_WORD = /\b(?:coffee|kitchen|house|grill|market|park|gardens?|shop|store|stand|table|tower|bridge|bay|farm|& co|& sons)\b/i;
+const NAMING_END =
+  /.(?:[店屋亭庵軒堂房館園寺宮社城荘苑湯舎処處滝湖岬塔楼樓]|珈琲|酒場|ホテル|タワー|パーク|ランド|市場|温泉|海岸|渓谷|高原|牧場|[製煎造留]麺?所|商会|本舗|商店街|横丁|コーヒー|キッチン|ハウス|テラス|スタンド|ファーム|식당|상회|다방)$/;
+/** A trade that shops put ahead of their names. */
+export const NAMING_START =
+  /(?:^|(?<=[ぁ-ん ]))(?:純?喫茶|珈琲|麺[屋処や家]|らーめん|らぁ麺|(?:ラーメン|中華|うどん|そば|蕎麦|とんかつ|天ぷら|カレー|餃子|居酒屋|寿司|うなぎ|おでん|甘味|バー|もつ焼き?)(?= )|中華そば|[そ蕎][ば麦]処|手打ち?|鮨|寿司処|割烹|大衆|酒[場処房]|食堂|立ち?[呑飲]み?|ビストロ|トラットリア|オステリア|パティスリー|ブーランジェリー|ベーカリー|グリル|キッチン|洋食|ホテル|旅館|民宿|湯宿|カフェ|茶[房寮屋]|甘味処|焼肉|焼鳥|炭火|菓子|御菓子|古着屋|古書|.{0,2}工房)(?![のでにへがはをとも][^ぁ-ん]|さん|巡り).{2,}/;
+const NAMING_WORD =
+  /\b(?:coffee|kitchen|menya|kissa|shokudo|cantina|parlou?r|books|records|vintage|studio|creamery|winery|camp|rescue|club|hall|house|grill|market|park|gardens?|shop|store|stand|table|tower|bridge|bay|farm|& co|& sons)\b/i;
 
 /** Whether a name itself says that it is a place: 喫茶ひだまり, Harbour Bakery. */
 export function soundsLikePlace(name: string): boolean {
-  if (NAMING_END.test(name) || NAMING_START.test(name) || NAMING_WORD.test(name)) return true;
+  if (NAMING_END.test(name) || NAMING_START.exec(name)?.index === 0 || NAMING_WORD.test(name)) return true;
   return findTopicWords(name).some(({ meaning }) => meaning.role === 'venue');
 }
 
@@ -46,12 +51,23 @@ export function soundsLikeDish(text: string): boolean {
   return /.(?:セット|定食|プレート|盛り合わせ|コース)$/.test(text) || (isEdible && !soundsLikePlace(text));
 }
 
+/** Whether a text describes a place, as in 駅前の小さなカフェ or "cosy wine bar", and so does not name it. */
+export function isDescription(text: string): boolean {
+  const kind = /^.{2,}[なのるたい]([^ぁ-ん]{1,8}|お店)$/.exec(text)?.[1];
+  return kind
+    ? isGeneric(kind.replace(/^お/, '')) || /(?:カフェ|店|宿)$/.test(kind)
+    : /^\S+(?: \S+)* [a-z]{3,}$/.test(text) && /^[A-Z]/.test(text);
+}
+
 function isSentence(text: string): boolean {
   if (JAPANESE_SENTENCE.test(text)) return true;
   const words = text.split(' ');
   const lower = words.filter((word) => /^[a-z]/.test(word) && !/^(?:the|of|and|de|la|du|on|at|by)$/.test(word)).length;
   return words.length > 8 || lower > 3 || /[$£€]\d/.test(text) || (lower > 0 && ENGLISH_SENTENCE.test(text));
 }
+
+/** The form in which a name is compared with a handle, a hashtag or another spelling. */
+export const nameKey = (name: string): string => fold(name).replace(/[\s@._・'’&-]/g, '');
 
 /** A name as it is shown, or null if the text cannot be one. */
 export function asName(text: string): string | null {
@@ -66,13 +82,13 @@ export function asName(text: string): string | null {
 
 /** The name in a line that is given over to one, apart from its reading, area, handle and remarks. */
 export function nameInLine(line: string): string | null {
-  const text = line.replace(LINK, '').replace(/^#(?=\S+$)/, '');
+  const text = line.replace(LINK, '').replace(/^#(?=[^#]+$)/, '');
   const words = text.replace(/ ?[(@#].*/, '') || text.replace(/^(?:\([^)]*\)|@[\w.]+)/, '').replace(/[@#].*/, '');
   const quoted = QUOTED.exec(words)?.[1];
   if (quoted) return isSentence(words.replace(QUOTED, '')) ? null : asName(quoted.replace(/\(.*/, ''));
   const bracketed = [...words.matchAll(BRACKETED)].map((match) => match[1] ?? '');
   const outside = words.replace(BRACKETED, '|').split(SEPARATOR);
-  const opensWithName = /^[【《〈[<]/.test(words) && bracketed[0] && !isGeneric(bracketed[0]);
+  const opensWithName = /^[【《〈〖[<]/.test(words) && bracketed[0] && !isGeneric(bracketed[0]);
   for (const part of opensWithName ? [...bracketed, ...outside] : [...outside, ...bracketed]) {
     const name = asName(part.replace(/ (?:in|near) [A-Z].*/, ''));
     if (name) return name;

@@ -1,20 +1,25 @@
 import { distinct, type Place } from './blocks';
 import type { Line } from './lines';
 import { HANDLE, isGeneric, nameInLine, nameOrHandle, soundsLikeDish, soundsLikePlace } from './names';
-import { bestMention, LIKELY, readMentions } from './prose';
+import { CERTAIN, LIKELY, mentionedIn, type Mention } from './prose';
 
 const SPELLED = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const PLACES =
-  'places|spots|stops|caf[eé]s|shops|stores|restaurants|bars|pubs|bakeries|hotels|stays|museums|beaches|temples|parks|gardens|markets|hikes|gems|joints|eats|sanctuaries|zoos|aquariums|boutiques|rooftops|viewpoints|towns|villages';
+  'places|spots|stops|caf[eé]s|shops|stores|restaurants|bars|pubs|bakeries|hotels|stays|museums|beaches|temples|parks|gardens|markets|hikes|gems|joints|eats|sanctuaries|zoos|aquariums|boutiques|rooftops|viewpoints|towns|villages|cabins|inns|hostels|resorts|campsites|trails|waterfalls|lakes|islands|galleries|bookshops|bookstores|diners|delis|breweries|wineries|pizzerias|taquerias|trucks|stalls|roasters|shrines|castles|farms|onsens';
 const COUNT = new RegExp(
   `(\\d{1,2}) ?(?:選|軒(?!目)|店(?!舗?目)|[ヶかカ箇]所(?!目)|スポット|곳|家|間)|(?:top|best|ベスト|トップ) ?(\\d{1,2})\\b|\\b(\\d{1,2}|${SPELLED.join('|')}) (?:[a-z'-]{1,15} ){0,4}(?:${PLACES})\\b`,
   'i',
 );
 const ROUND_UP = new RegExp(
-  `まとめ|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|ranking|round-?up|where to|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
+  `まとめ|[2二]軒目|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|ranking|round-?up|where to|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
   'i',
 );
-const NOT_PLACES = /持ち物|コツ|方法|裏ワザ|注意点|理由|ポイント|アイテム|グッズ|商品|便利|\b(?:tips|hacks|mistakes|essentials|reasons|rules|ways|things (?:i wish|to know)|pack(?:ing)?)\b/i;
+const NOT_PLACES =
+  /持ち物|コツ|方法|裏ワザ|注意点|理由|ポイント|アイテム|グッズ|商品|便利|\b(?:tips|hacks|mistakes|essentials|reasons|rules|ways|things (?:i wish|to know)|pack(?:ing)?)\b/i;
+
+/** Words that lead from one stop of a day to the next. */
+const SEQUENCE =
+  /その(?:後|あと)|からの|次[はに]|[締〆]め?[はに]|最後[はに]|夜は|午後は|\b(?:then|next up|after that|finish(?:ed)? (?:at|with))\b/i;
 
 function promisedCount(text: string): number | null {
   const count = COUNT.exec(text)?.slice(1).find(Boolean)?.toLowerCase();
@@ -34,16 +39,21 @@ function listOf({ text, mark, bullet, field, address }: Line): string | null {
 }
 
 function entryName({ text, address }: Line): string | null {
-  const words = (address?.before ?? text).replace(/^\d{1,2}(?:[軒件]目|位)|^(?:ランチ|朝食?|昼食?|夜|夕食|カフェ|宿|[A-Za-z]+(?<=fast|unch|inner|offee|rinks|essert)) ?[:→] ?/, '');
-  const name = nameOrHandle(words.replace(/ (?:for|if|when) [a-z].*/, '')) ?? bestMention([words])?.name;
-  return name && (!isGeneric(name) || soundsLikePlace(name)) ? name : null;
+  const words = (address?.before ?? text).replace(
+    /^\d{1,2}(?:[軒件]目|位)|^(?:ランチ|朝食?|昼食?|夜|夕食|カフェ|宿|[A-Za-z]+(?<=fast|unch|inner|offee|rinks|essert)) ?[:→] ?/,
+    '',
+  );
+  const name = nameOrHandle(words.replace(/ (?:for|if|when) [a-z].*/, '')) ?? mentionedIn(words);
+  return name && (words.includes(`@${name}`) || !isGeneric(name) || soundsLikePlace(name)) ? name : null;
 }
 
 function entriesOf(lines: Line[], starts: number[]): Place[] {
   return starts.flatMap((at, i) => {
     const section = lines.slice(at, Math.min(starts[i + 1] ?? Infinity, at + 8));
     const [head, below] = section;
-    const labelled = section.find((line) => line.field === 'name' || (line.mark === 'pin' && !line.address && !line.field));
+    const labelled = section.find(
+      (line) => line.field === 'name' || (line.mark === 'pin' && !line.address && !line.field),
+    );
     const shopName =
       (labelled?.field === 'name' ? nameInLine(labelled.text) : null) ??
       (head && entryName(head)) ??
@@ -53,7 +63,7 @@ function entriesOf(lines: Line[], starts: number[]): Place[] {
   });
 }
 
-function lists(lines: Line[]): { kind: string; places: Place[] }[] {
+function lists(lines: Line[]): { kind: string; places: Place[]; isAllNames: boolean }[] {
   const starts = new Map<string, number[]>();
   for (const [at, line] of lines.entries()) {
     const kind = listOf(line);
@@ -61,7 +71,10 @@ function lists(lines: Line[]): { kind: string; places: Place[] }[] {
   }
   return [...starts]
     .filter(([, at]) => at.length > 1)
-    .map(([kind, at]) => ({ kind, places: distinct(entriesOf(lines, at)) }))
+    .map(([kind, at]) => {
+      const places = distinct(entriesOf(lines, at));
+      return { kind, places, isAllNames: places.length === at.length && share(places, soundsLikeDish) < 0.35 };
+    })
     .filter(({ places }) => places.length > 1 && share(places, soundsLikeDish) < 0.6);
 }
 
@@ -71,42 +84,58 @@ const share = (places: Place[], test: (name: string) => boolean): number =>
 const named = (names: (string | null)[]): Place[] =>
   distinct(names.flatMap((shopName) => (shopName ? [{ shopName, address: null }] : [])));
 
+/** Gives each place the address that directly follows its name in a sentence. */
+function withAddresses(places: Place[], lines: Line[]): Place[] {
+  return places.map(({ shopName }) => {
+    const line = lines.find(
+      ({ address }) => shopName && address?.before.slice(-shopName.length - 6).includes(shopName),
+    );
+    return { shopName, address: line?.address?.text ?? null };
+  });
+}
+
 /** Names in a row: 「A」&「B」, or "my three: A, B and C". */
 function namesInRow(text: string): Place[] {
-  const quoted = /(?:[「『][^「『」』]{1,30}[」』] ?[&と、・+×]? ?){2,12}/.exec(text)?.[0].match(/[「『][^」』]+[」』]/g);
+  const quoted = /(?:[「『][^「『」』]{1,30}[」』] ?[&と、・+×]? ?){2,12}/
+    .exec(text)?.[0]
+    .match(/[「『][^」』]+[」』]/g);
   const listed = /[:!] ?([^:!.。]{5,200})/.exec(text)?.[1]?.split(/,? and |, |、| \/ /);
   const isList = listed && listed.length > 2 && listed.every((name) => !/^[a-z]/.test(name.trim()));
   return named((quoted ?? (isList ? listed : [])).map((name) => nameOrHandle(name.trim())));
 }
 
 /** The places of a post that lists several, or none if it is not such a post. `blocks` are those it states outright. */
-export function readRoundUp(lines: Line[], blocks: Place[]): Place[] {
+export function readRoundUp(lines: Line[], blocks: Place[], mentions: Mention[]): Place[] {
   const texts = lines.map((line) => line.text.replace(/#\S+/g, ''));
   const opening = texts.filter(Boolean).slice(0, 4).join('\n');
   const count = promisedCount(opening);
-  if (blocks.length > 1 && blocks.length === count) return blocks;
+  const isComplete = blocks.length > 1 && blocks.every((place) => place.shopName);
+  if (isComplete && blocks.length === count) return blocks;
   if (blocks.length === 0 && NOT_PLACES.test(opening) && !new RegExp(PLACES, 'i').test(opening)) return [];
 
-  const isAnnounced = count !== null || (blocks.length !== 1 && ROUND_UP.test(opening));
+  const isAnnounced = (count ?? 0) > 1 || (blocks.length !== 1 && ROUND_UP.test(opening));
   const found = lists(lines)
-    .filter(({ kind, places }) => {
-      const addressed = places.filter((place) => place.address).length;
-      if (addressed > 1 || places.length === count) return true;
+    .filter(({ kind, places, isAllNames }) => {
+      if (places.filter((place) => place.address).length > 1 || places.length === count) return true;
       const placelike = share(places, soundsLikePlace);
-      if (kind === 'number' && isAnnounced) return true;
-      return isAnnounced ? placelike >= 0.3 || kind === 'handle' : blocks.length === 0 && placelike > 0.6;
+      if (isAnnounced)
+        return placelike >= 0.3 || kind === 'handle' || kind === 'number' || (isAllNames && places.length > 2);
+      return blocks.length === 0 && placelike >= (kind === 'remark' ? 0.7 : 0.5);
     })
     .map(({ places }) => places);
   const row = texts.map(namesInRow).find((places) => places.length > 1 && share(places, soundsLikeDish) < 0.5);
   if (row && (isAnnounced || (blocks.length === 0 && share(row, soundsLikePlace) >= 0.5))) found.push(row);
-  if (isAnnounced) {
-    const mentions = readMentions(texts);
-    for (const least of [LIKELY, 1, 0.2]) {
-      const mentioned = named(mentions.filter(({ score }) => score >= least).map(({ name }) => name));
-      if (mentioned.length > 1 && (mentioned.length === count || (least === LIKELY && !found.length && !blocks.length))) found.push(mentioned);
-    }
-  }
-  const fullest = found.find((places) => places.length > blocks.length);
-  const isAddressed = blocks.length > 1 && blocks.every((place) => place.address && place.shopName);
-  return found.find((places) => places.length === count) ?? (isAddressed && count === null ? blocks : fullest) ?? (blocks.length > 1 ? blocks : []);
+
+  const told = (least: number): Place[] =>
+    withAddresses(named(mentions.filter(({ score }) => score >= least).map(({ name }) => name)), lines);
+  const promised =
+    count && count > 1
+      ? [...found, ...[CERTAIN, LIKELY, 1, 0.2].map(told)].find((places) => places.length === count)
+      : null;
+  if (promised) return promised;
+  if (isComplete && count === null && blocks.every((place) => place.address)) return blocks;
+  const fullest = found.find((places) => places.length >= blocks.length);
+  if (fullest || blocks.length > 1) return fullest ?? blocks;
+  if (isAnnounced) return told(LIKELY);
+  return blocks.length === 0 && SEQUENCE.test(texts.join('\n')) ? told(CERTAIN - 1.5) : [];
 }

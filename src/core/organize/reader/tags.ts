@@ -18,7 +18,8 @@ export function readTags(hashtags: string[], words: Found<Sense>[], shopNames: s
   const useful = hashtags.map(tagName).filter((tag) => tag.length <= LIMITS.tagName && !REACH_BAIT.test(tag));
   const topical = useful.filter((tag) => findTopicWords(`#${tag}`).some(({ meaning }) => meaning.weight > 0));
   const uses = new Map<string, number>();
-  for (const { word, meaning } of words) if (meaning.role !== 'cue') uses.set(word, (uses.get(word) ?? 0) + meaning.weight);
+  for (const { word, meaning } of words)
+    if (meaning.role !== 'cue') uses.set(word, (uses.get(word) ?? 0) + meaning.weight);
   const topics = [...uses]
     .sort((a, b) => b[1] - a[1])
     .map(([word]) => word)

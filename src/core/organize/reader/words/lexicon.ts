@@ -11,6 +11,12 @@ const LONGEST_PHRASE = 3;
 const SHORTEST_IN_HASHTAG = 4;
 const LONGEST_HASHTAG = 40;
 
+/** A short katakana word is easily part of an unrelated one: パン of パンフレット. */
+function isInsideLoanword(run: string, at: number, size: number): boolean {
+  const [before, after] = [KATAKANA.test(run.charAt(at - 1)), KATAKANA.test(run.charAt(at + size))];
+  return size <= 2 ? after : before && after;
+}
+
 /** The words of a list, which spaces separate. An underscore joins the words of a phrase. */
 export const wordsOf = (list: string): string[] =>
   list
@@ -44,7 +50,7 @@ export function lexicon<Meaning>(lists: [words: string, meaning: Meaning][]): Le
       for (let size = Math.min(longestFrom.get(run.charAt(at)) ?? 0, run.length - at); size > 0; size--) {
         const match = known.get(run.slice(at, at + size));
         if (!match) continue;
-        const insideLoanword = size <= 2 && KATAKANA.test(run.charAt(at)) && KATAKANA.test(run.charAt(at + size));
+        const insideLoanword = size <= 3 && KATAKANA.test(run.charAt(at)) && isInsideLoanword(run, at, size);
         if (insideLoanword) break;
         found.push(match);
         at += size - 1;

@@ -1,0 +1,61 @@
+import { LIMITS } from '../../model';
+import { unwrapCaption } from '../../text/instagram';
+
+export interface Caption {
+  /** The title, description and note as one cleaned text. */
+  text: string;
+  /** A page's or video's own title. Empty where the title only repeats the caption or names its author. */
+  title: string;
+  /** The account's name and its handle, as far as they are known. */
+  authors: string[];
+}
+
+/** Room for a description and the shared text that follows it. */
+const MAX_TEXT = 2 * LIMITS.description;
+const INVISIBLE = /[\ufe00-\ufe0f\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const FIRST_OF_CIRCLED = [0x278a, 0x2780, 0x2776, 0x2460];
+const MEDALS = ['🥇', '🥈', '🥉'];
+const SITE_SUFFIX = / [-|/] (?:YouTube|TikTok|X|Instagram)$/;
+/** How X, TikTok and Threads title a post: by its author, sometimes with the text after a colon. */
+const BYLINE =
+  /^(?:Xユーザーの(.{1,60}?)(?: ?\(@\w+\))? ?さん|(.{1,60}?)(?: ?\(@[\w.]+\))? on (?:X|Twitter|TikTok|Threads)|TikTok · (.{1,60})|(.{1,60}?) ?\(@[\w.]+\)[^:]{0,40})(?:$|: ?["“「]?)/;
+
+/** Ordinary widths, no invisible characters, and ①, 1️⃣ and 🥇 all as "1. ". */
+function clean(text: string): string {
+  return text
+    .replace(INVISIBLE, '')
+    .replace(/[①-⑳❶-➓]/g, (sign) => {
+      const code = sign.charCodeAt(0);
+      return `\n${code + 1 - (FIRST_OF_CIRCLED.find((first) => first <= code) ?? code)}. `;
+    })
+    .replace(/(\d)\u20e3/g, '\n$1. ')
+    .replace(/🥇|🥈|🥉/g, (medal) => `\n${MEDALS.indexOf(medal) + 1}. `)
+    .normalize('NFKC')
+    .slice(0, MAX_TEXT)
+    .replace(/[\t \u2800\u1160]+/g, ' ')
+    .replace(/\r\n?|[\u2028\u2029]/g, '\n')
+    .replace(/\n ?\n(?=\d{1,2}\. )/g, '\n')
+    .trim();
+}
+
+function unwrap(wrapped: string): { author: string; words: string } {
+  const within = wrapped.slice(0, MAX_TEXT);
+  const { author, caption } = unwrapCaption(within) ?? { author: null, caption: within };
+  return { author: clean(author ?? ''), words: clean(caption) };
+}
+
+export function captionOf(post: { title: string; description: string; note: string }): Caption {
+  const heading = unwrap(post.title);
+  const body = unwrap(post.description);
+  const titled = heading.words.replace(SITE_SUFFIX, '');
+  const byline = heading.author ? null : BYLINE.exec(titled);
+  const author = byline?.slice(1).find(Boolean) ?? heading.author;
+  const words = byline ? titled.slice(byline[0].length).replace(/["”」]$/, '') : titled;
+  // Social apps make the title by cutting the caption short.
+  const isRepeated = body.words.replace(/\s/g, '').startsWith(words.replace(/\s|.?\.{3}$/g, ''));
+  return {
+    text: [isRepeated ? '' : words, body.words, unwrap(post.note).words].filter(Boolean).join('\n\n\n'),
+    title: author || isRepeated ? '' : words,
+    authors: [author, body.author].filter(Boolean),
+  };
+}

@@ -1,0 +1,95 @@
+import { isArea } from './areas';
+import { isEastAsian } from './cues';
+import { isGeneric, NAMING_START, soundsLikePlace } from './names';
+
+/** A stretch of a line that could be a name, and how much its form alone suggests one. */
+export interface Span {
+  text: string;
+  start: number;
+  end: number;
+  score: number;
+}
+
+const QUOTED = /[「『【《〈〖“"]([^「『【」』】》〉〗”"]{1,40})[」』】》〉〗”"]/g;
+const HANDLE_OR_TAG = /(?<![\w.])@(\w(?:[\w.]{0,28}\w)?)|#([^\s#]{2,30}?)(?= ?さん| [にへでの])/g;
+const WORD = "[A-ZÀ-Ý][\\wÀ-ſ'’-]{0,24}";
+const CAPITALISED = new RegExp(
+  `(?<![\\w@#'’/.-])(?:(?:St|Mt|Mr|Dr)\\. )?${WORD}(?: (?:(?:&|\\+|of|the|de|la|le|du|del|di|da|do|no) ){0,2}${WORD}){0,5}`,
+  'g',
+);
+const OPENER =
+  /^(?:(?:I|I'm|I've|We|My|Our|This|That|It|If|So|But|And|Just|Finally|Today|Yesterday|Last|When|Then|A|An|At|In|To|From|Try|Tried|Trying|Visit|Visited|Visiting|Inside|Is|Why|How|What|Best|POV|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days?|January|February|March|April|June|July|August|September|October|November|December|Christmas)(?: |$))+/;
+
+/** What follows a Japanese or Korean name that has no quotes. */
+const PARTICLE =
+  / ?(?:さん|(?:[にへ]|まで)(?:初めて|また)?(?:行|いっ|来|伺|お邪魔|寄|立ち寄|泊|宿泊|訪|参拝|お参り)|へ(?![ぁ-ん])|にて|という|っていう|と申します|で(?![しもは])|(?<=[^ぁ-ん])(?:行っ|寄っ|[のは、。]|$)|에서|에 (?:다녀|갔|왔))/g;
+/** Where the words that lead up to such a name end. */
+const LEAD_IN =
+  /[、。!?,:()「」『』【】#@~\u2190-\u2bff\ud800-\udfff]|にある|のは|(?<=[^ぁ-んの])(?:[はでとにをがも]|から|[ぁ-ん]{0,7}[たるいなてに])(?=[^ぁ-ん])|(?<=[ぁ-ん])[はでにをが](?=[^ぁ-ん])|^(?:今日|昨日|先日|毎回|今回)は?|(?:毎回|結局|早速)|\S{1,6}[고는은] /g;
+const PERSON = /(?:[皆客奥娘供母父姉兄婆爺那員主人将長達友輩]|たく|みな|シェフ|スタッフ|オーナー)$/;
+
+/** The name at the end of a clause, and whether an area was named ahead of it. */
+function closingName(clause: string): { name: string; isLocated: boolean } {
+  const prefixed = NAMING_START.exec(clause.replace(/^.*[、。!?]/, ''));
+  // A name in hiragana hides the particles, so an area is the surer boundary: 蔵前のはるや.
+  const [, area = '', kana = ''] = /([^ぁ-ん、。 ]{2,8})の([ぁ-ん][ぁ-んー]{1,6}[^ぁ-ん、。]{0,4})$/.exec(clause) ?? [];
+  if (isArea(area) && !/^[おご]/.test(kana)) return { name: kana, isLocated: true };
+  let name = clause.split(LEAD_IN).pop()?.trim() ?? '';
+  const parts = /^(.{1,14}?)(?:の| (?![A-Za-z]))(.{2,})$/.exec(name);
+  const [, head = '', rest = ''] = parts ?? [];
+  const isLocated = isArea(head);
+  if (isLocated || (parts && name.charAt(head.length) === 'の' && (!prefixed || isGeneric(head)))) name = rest;
+  const described = prefixed?.input.slice(prefixed.index) ?? '';
+  const isWhole = described.length > name.length && described.length < 14 && !/[はでにをが][^ぁ-ん]/.test(described);
+  return { name: isWhole && !/^\S{2,4}の/.test(described) ? described : name, isLocated };
+}
+
+function unquoted(line: string): Span[] {
+  return [...line.matchAll(PARTICLE)].slice(0, 24).flatMap(({ 0: particle, index: end }) => {
+    const { name, isLocated } = closingName(line.slice(Math.max(0, end - 36), end));
+    if (name.length < 2 || PERSON.test(name) || /^\d|^この|^その|^お[店宿]/.test(name)) return [];
+    const isDistinctive = soundsLikePlace(name) || /^[A-Za-z].{3}/.test(name);
+    if (
+      !isDistinctive &&
+      !isLocated &&
+      !/さん|いう|にて/.test(particle) &&
+      !/にある.?$/.test(line.slice(0, end - name.length))
+    )
+      return [];
+    return [
+      { text: name, start: end - name.length, end, score: (isDistinctive ? -0.4 : -1.1) + (isLocated ? 1.7 : 0) },
+    ];
+  });
+}
+
+function capitalised(line: string): Span[] {
+  return [...line.matchAll(CAPITALISED)].flatMap(({ 0: run, index }) => {
+    const name = run.replace(/^.* (?:At|Inside) /, '').replace(OPENER, '');
+    const start = index + run.length - name.length;
+    const text = name.replace(/ (?:In|Is|Review|I)\b.*/, '');
+    if (!text || /^(?:St|Rd|Ave|Street|Road|Avenue|Station|The)$/.test(text.slice(text.lastIndexOf(' ') + 1)))
+      return [];
+    const opensSentence = /(?:^|[.!?] )$/.test(line.slice(Math.max(0, start - 2), start));
+    return [{ text, start, end: start + text.length, score: text.includes(' ') ? 0.5 : opensSentence ? -0.9 : 0 }];
+  });
+}
+
+export function spansOf(line: string): Span[] {
+  const quoted = [...line.matchAll(QUOTED)].map(({ 0: whole, 1: inside = '', index }) => ({
+    text: inside.replace(/\(.*/, ''),
+    start: index,
+    end: index + whole.length,
+    score: /^[「『]/.test(whole) ? 1.5 : index > 0 ? 1 : 0.5,
+  }));
+  const linked = [...line.matchAll(HANDLE_OR_TAG)].map(({ 0: whole, 1: handle, 2: tag = '', index }) => ({
+    text: handle ?? tag,
+    start: index,
+    end: index + whole.length,
+    score: handle ? (index === 0 ? 1.9 : 0) : 1,
+  }));
+  const marked = [...quoted, ...linked];
+  const plain = (isEastAsian(line) ? unquoted(line.replace(/ ?(?:#[^\s#]+ ?)+$/, '')) : capitalised(line)).filter(
+    ({ start, end }) => !marked.some((span) => start < span.end && end > span.start),
+  );
+  return [...marked, ...plain].sort((a, b) => a.start - b.start);
+}
