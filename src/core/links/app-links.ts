@@ -5,7 +5,7 @@ import { APP_SCHEMES, readMapLink } from './map/read';
 import { mapLinkStating } from './map/write';
 
 /** Apps leave spaces unescaped after a comma, in a label's brackets and in a search that ends the line. */
-const SPACED = ', (?=-?\\d)|\\([^()\\n]{1,200}\\)|q=(?![-\\d.]+(?:,|%2C))[^\\n&%+:]{1,200}$';
+const SPACED = ', (?=-?\\d)|\\((?:[^()\\n]|\\([^()\\n]{1,50}\\)){1,200}\\)|q=(?![-\\d.]+(?:,|%2C))[^\\n&%+:]{1,200}$';
 const APP_LINK = new RegExp(
   `(?<![a-z\\d])(?:${APP_SCHEMES.join('|')}):(?:${SPACED}|(?!https?://)${LINK_CHARACTER}){1,${LIMITS.url}}`,
   'gimu',

@@ -16,9 +16,14 @@ export const LINK_CHARACTER =
   '\\u2014\\u2015\\u2018\\u201a-\\u203b\\u2190-\\u22ff\\u27f0-\\u27ff\\u3001-\\u3004\\u3008-\\u3020' +
   '\\uff01-\\uff0f\\uff1a-\\uff20\\uff3b-\\uff40\\uff5b-\\uff65]';
 
+/** Google Maps writes a dropped pin's degrees and seconds marks unescaped. */
+const ANGLE_MARK = '°|"(?=[NSEW][+/])';
 const SCHEME = '[Hh][Tt][Tt][Pp][Ss]?://';
 /** A second scheme starts a new link, unless it follows `/` or `=` as in archive and redirect links. */
-const RUN = new RegExp(`${SCHEME}(?:[/=]${SCHEME}|(?!${SCHEME})(?:${LINK_CHARACTER}|°)){1,${LIMITS.url}}`, 'gu');
+const RUN = new RegExp(
+  `${SCHEME}(?:[/=]${SCHEME}|(?!${SCHEME})(?:${LINK_CHARACTER}|${ANGLE_MARK})){1,${LIMITS.url}}`,
+  'gu',
+);
 /** A lone word after the scheme is a link cut short. */
 const HAS_REAL_HOST = /^https?:\/\/(?:localhost|\[|[^/?#.:]+[.:/][^.])/i;
 

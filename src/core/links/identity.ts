@@ -5,7 +5,7 @@ import { targetOf } from './wrappers';
 
 /** Names that mean tracking wherever they appear. Short ones such as `s`, `ref` and `cid` are left to each site. */
 const TRACKING =
-  /^(?:(?:utm|mtm|hsa)_\w+|(?:fb|g|d|y|ys|tw|tt|ms|ldtag_)cl(?:id|kid)?|[gw]braid|gclsrc|gad_\w+|srsltid|_ga|_gl|mc_[ce]id|_hs(?:enc|mi)|mkt_tok|igsh(?:id)?|mibextid|g_st|epik|li_fat_id|xtor|pk_(?:campaign|kwd|source|medium)|openExternalBrowser)$/i;
+  /^(?:(?:utm|mtm|hsa)_\w+|(?:fb|g|d|y|ys|tw|tt|ms|ldtag_)cl(?:id|kid)?|[gw]braid|gclsrc|gad_\w+|srsltid|_ga|_gl|mc_[ce]id|_hs(?:enc|mi)|mkt_tok|igsh(?:id)?|mibextid|ref_src|g_st|epik|li_fat_id|xtor|pk_(?:campaign|kwd|source|medium)|openExternalBrowser)$/i;
 const GOOGLE_MAPS_TRACKING = /^(?:entry|g_ep|hl|gl|shorturl|coh|skid|lucs|ucbcb|authuser|source)$/;
 /** A fragment that is a route or holds values chooses the content; a bare word only scrolls to it. */
 const CHOOSES_CONTENT = /^!.|[/=@,?]/;

@@ -10,9 +10,11 @@ const NEVER_STARTS_A_WORD = /^(?:を|です|でした)/;
 /** Places in a link where people's own words stand: an article's title, a tag, a search. */
 const WORDS_EXPECTED =
   /(?:\/(?:wiki|tags?|hashtag|search|place|category)\/|[?&](?:q|query|search_query|[kps]|kw|keywords?)=)[^/?&]*$/;
-const LINK_GOES_ON = /^[^/?&]*(?:\/[A-Za-z@]|[?&]\w+=|[,@]-?\d+\.\d+,)/;
+const LINK_GOES_ON = /^[^/?&]*(?:\/[a-z@]|[?&]\w+=|[,@]-?\d+\.\d+,)/;
 const AUTHORITY = /^https?:\/\/(?:[\w.:%-]*@)?(?:\[[\da-f:.]+\]|[\p{L}\p{N}\p{M}._-]+)(?::\d+)?/iu;
 const PROSE_AFTER_DOMAIN = new RegExp(`(\\.[A-Za-z\\d]+)[${CJK}](?![^.]*\\.[A-Za-z]{2})`);
+/** Whoever escaped the link's other letters would have escaped these too. */
+const ESCAPED_TEXT = /%[89AB][\dA-F]$/i;
 const BRACKETS = /[()[\]{}]/g;
 const TRAILING_MARKS = ".,;:!?'’*~|・";
 
@@ -39,8 +41,8 @@ function isProse(link: string, rest: string): boolean {
   if (/[-_]$/.test(link)) return !WORDS_EXPECTED.test(link) && !LINK_GOES_ON.test(rest) && isWholeLink(link);
   if (/[=#+@&(]$/.test(link)) return false;
   if (/[,:?]$/.test(link) && WORDS_EXPECTED.test(link)) return false;
-  if (HIRAGANA_OR_HANGUL.test(rest) || /%[\dA-F]{2}$/i.test(link.replace(/%20$/, ''))) return !LINK_GOES_ON.test(rest);
-  return !WORDS_EXPECTED.test(link) && !LINK_GOES_ON.test(rest);
+  const mayBeAName = WORDS_EXPECTED.test(link) && !HIRAGANA_OR_HANGUL.test(rest) && !ESCAPED_TEXT.test(link);
+  return !mayBeAName && !LINK_GOES_ON.test(rest);
 }
 
 /** Real links change script a few times; past this many the rest is taken as it is. */

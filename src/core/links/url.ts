@@ -2,11 +2,13 @@ import { URL } from 'whatwg-url-minimum';
 import { LIMITS } from '../model';
 
 const WRITTEN_IN_FULL = /^https?:\/\/[^\s/\\]\S*$/i;
-const AUTHORITY = /^\s*https?:\/\/([^/\\?#]*)/i;
+const AUTHORITY = /^\s*(?:https?:[/\\]*|[/\\]{2,})([^/\\?#]*)/i;
+/** Longer than DNS allows, in a label or in all. The parser would take seconds to encode a long international name. */
+const IMPOSSIBLE_HOST = /(?:^|\.)[^.]{64}|^.{254}/;
 
 /** Null for anything but an http(s) address within the length limit. */
 export function parseWebUrl(text: string, base?: string): URL | null {
-  if (text.length > LIMITS.url) return null;
+  if (text.length > LIMITS.url || IMPOSSIBLE_HOST.test(hostOf(text.replace(/[\t\r\n]/g, '')))) return null;
   const url = URL.parse(text, base);
   return url?.protocol === 'https:' || url?.protocol === 'http:' ? url : null;
 }

@@ -12,8 +12,8 @@ const DECIMAL_PAIR = /^(-?\d+\.\d+), ?(-?\d+\.\d+)$/;
 
 /** Rewrites the many ways of typing coordinates into one. */
 const SPELLINGS: [RegExp, string][] = [
-  [/北緯|緯度|LAT(?:ITUDE)?/g, 'N'],
-  [/東経|経度|L(?:ONGITUDE|ONG?|NG)/g, 'E'],
+  [/北緯|緯度|"?LAT(?:ITUDE)?"?/g, 'N'],
+  [/東経|経度|"?L(?:ONGITUDE|ONG?|NG)"?/g, 'E'],
   [/南緯/g, 'S'],
   [/西経/g, 'W'],
   [/度/g, '°'],
@@ -23,7 +23,9 @@ const SPELLINGS: [RegExp, string][] = [
   [/、/g, ','],
   [/[\s()[\]{}<>「」【】:=@]+/g, ' '],
   [/^ |[ .。]+$/g, ''],
+  // Decimal commas.
   [/^(-?\d+),(\d+)(?: ?; ?|,? )(-?\d+),(\d+)$/, '$1.$2,$3.$4'],
+  // Degrees, minutes and seconds with only spaces between, where a letter shows which is which.
   [
     /(?<![\d.°'])(\d{1,3}) (\d\d?(?:\.\d+)?)(?: (\d\d?(?:\.\d+)?))?(?= ?[NSEW,]|$)(?<=[NSEW].*|(?=.*[NSEW]))/g,
     "$1°$2'$3",

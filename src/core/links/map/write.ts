@@ -7,7 +7,9 @@ const MAPS = 'https://www.google.com/maps';
 /** Seven decimals are a centimetre, and keep a tiny value out of exponent notation. */
 const degrees = (value: number): string => value.toFixed(7).replace(/\.?0+$/, '');
 const position = ({ lat, lng }: Point): string => `${degrees(lat)},${degrees(lng)}`;
-const encode = (parameters: Record<string, string>): string => new URLSearchParams(parameters).toString();
+/** A final `.` or `*` is escaped too, or it would be taken for punctuation when the link is shared. */
+const encode = (parameters: Record<string, string>): string =>
+  new URLSearchParams(parameters).toString().replace(/\.$/, '%2E').replace(/\*$/, '%2A');
 
 /**
  * A Google Maps web link: to the point if the pin is exact, or else a search for the name and address.

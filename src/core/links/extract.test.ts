@@ -1,0 +1,90 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { extractLinks } from './extract';
+import { linkLikeText } from './testing/link-like-text';
+import { isWebLink } from './url';
+
+/** In each text the links stand between ⟦ and ⟧. */
+test.each([
+  'ここ⟦https://a.test/onsen/4⟧に行きたい',
+  '⟦https://a.test/onsen/4⟧最高でした',
+  '⟦https://a.test/menu⟧ランチあり',
+  '⟦https://a.test/menu⟧에서 봤어요',
+  '⟦https://a.test/menu/⟧を見て',
+  '⟦https://a.test/menu⟧(月曜休み)',
+  '⟦https://a.test/menu⟧,安い',
+  '⟦https://a.test/menu⟧?高いかな',
+  '⟦https://a.test/4⟧は10/5まで',
+  '⟦https://a.test/4⟧はInstagram/TikTokで人気',
+  '⟦https://a.test⟧公式',
+  '⟦https://a.test⟧です。⟦https://温泉.jp/宿⟧',
+  '⟦https://www.温泉.jp⟧が便利',
+  '⟦https://例え.テスト/⟧',
+  '⟦https://www.instagram.com/p/Qw1/⟧ここ良さそう',
+  '⟦https://www.instagram.com/p/Qw1/?igsh=YQ==⟧ここ良さそう',
+  '⟦https://vt.tiktok.com/ZT8/⟧みて',
+  '⟦https://youtu.be/q1w2e3r4t5-⟧おすすめ',
+  '⟦https://youtu.be/q1w2e3r4t5y?si=k_⟧おすすめ',
+  '⟦https://ja.wikipedia.org/wiki/代々木公園⟧、⟦https://ja.wikipedia.org/wiki/JRタワー⟧',
+  '⟦https://ja.wikipedia.org/wiki/金沢21世紀美術館⟧',
+  '⟦https://ja.wikipedia.org/wiki/Category:温泉⟧',
+  '⟦https://ja.wikipedia.org/wiki/Uji_(city)⟧です',
+  '⟦https://a.test/blog/2024-京都旅行⟧',
+  '⟦https://a.test/s?q=USBケーブル⟧',
+  '⟦https://a.test/s?q=kyoto+抹茶,和菓子⟧',
+  '⟦https://www.amazon.co.jp/500mlボトル/dp/B0TESTTEST⟧',
+  '⟦https://map.kakao.com/link/map/N타워,37.5,126.9⟧',
+  '⟦https://www.google.com/maps/place/35°39\'31.0"N+139°44\'43.5"E/@35.6,139.7,17z⟧',
+  '⟦https://maps.google.com/?q=35.1,139.2(温泉)⟧',
+  '⟦https://fr.wikipedia.org/wiki/L’Atelier_1990–91⟧',
+  '⟦https://a.test/a⟧🇯🇵⟦https://a.test/b⟧♪⟦https://a.test/c⟧→⟦https://a.test/d⟧～',
+  '⟦https://a.test/a⟧—really',
+  '⟦https://a.test/a⟧(see below)',
+  '|⟦https://a.test/a⟧|nice| ⟦https://a.test/?stops=a|b⟧',
+  '_⟦https://a.test/a⟧_ ~~⟦https://a.test/b⟧~~ `⟦https://a.test/c⟧`',
+  '["⟦https://a.test/a⟧","⟦https://a.test/b⟧"]',
+  '⟦https://a.test⟧,and ⟦http://127.0.0.1:8080/a⟧; ⟦http://localhost:4820⟧!',
+  '⟦https://a.test/go?to=https://b.test/⟧',
+  'https://⟦https://a.test/a⟧',
+  'https://abc http://。 https://... a.test',
+  '⟦https://vm.tiktok.com/ZT8/⟧ TikTok Liteでもっと見る https://www.tiktok.com/tiktoklite',
+  '⟦https://vm.tiktok.com/ZT8/⟧ Partagé depuis une appli: https://www.tiktok.com/tiktoklite',
+  '⟦https://news.test/a⟧\nShared via Newsy. Get the app: https://apps.apple.com/app/id1',
+  '⟦https://a.test/a⟧ also download this for trains ⟦https://apps.apple.com/app/id1⟧',
+  '⟦https://a.test/a⟧\n⟦https://a.test/download⟧',
+  '⟦https://a.test/a⟧\nDownload the menu: ⟦https://a.test/download⟧',
+])('%s', (marked) => {
+  const links = [...marked.matchAll(/⟦(.*?)⟧/g)].map((match) => match[1]);
+  expect(extractLinks(marked.replace(/[⟦⟧]/g, ''))).toEqual(links);
+});
+
+test('a link past the length limit is left out whole, never cut short', () => {
+  expect(extractLinks(`https://a.test/${'x'.repeat(9000)} https://b.test`)).toEqual(['https://b.test']);
+});
+
+test('whatever the text, every result is a web link that stands in it, in order', () => {
+  fc.assert(
+    fc.property(linkLikeText, (text) => {
+      let position = 0;
+      for (const link of extractLinks(text)) {
+        expect(isWebLink(link)).toBe(true);
+        position = text.indexOf(link, position);
+        expect(position).toBeGreaterThanOrEqual(0);
+        position += link.length;
+      }
+    }),
+    { seed: 1, numRuns: 1500 },
+  );
+});
+
+test('links survive any separator and any brackets', () => {
+  const link = fc.stringMatching(/^https:\/\/[a-z]{1,8}\.test\/[\w/-]{0,12}[a-z\d]$/);
+  const frame = fc.constantFrom(' | ', '\n|\n', '「|」', '(|)', '見て|です。', '✨|✨', '"|",', '\u202a|\u202c');
+  fc.assert(
+    fc.property(fc.array(fc.tuple(link, frame)), (parts) => {
+      const text = parts.map(([url, round]) => round.replace('|', url)).join('');
+      expect(extractLinks(text)).toEqual(parts.map(([url]) => url));
+    }),
+    { seed: 1 },
+  );
+});
