@@ -8,4 +8,6 @@ module.exports = {
     // This one must come last.
     'react-native-worklets/plugin',
   ],
+  // Metro handles `import()` itself; Jest does not.
+  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
 };

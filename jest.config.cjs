@@ -4,7 +4,6 @@ module.exports = {
   roots: ['<rootDir>/src'],
   testMatch: ['**/*.native.test.{ts,tsx}', '**/src/platform/phone/**/*.test.ts'],
   resolver: 'react-native-reanimated/jest/resolver.js',
-  setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/src/platform/phone/testing/setup.ts'],
   // As under Metro, every library passes through Babel: many ship only ES modules.
   transform: { '\\.(mjs|jsx)$': 'babel-jest' },

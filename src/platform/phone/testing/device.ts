@@ -36,6 +36,9 @@ const newDevice = () => ({
   isConnected: true,
   backendUrl: '',
   hasMap: true,
+  language: 'en',
+  clipboard: '',
+  position: { latitude: 35.6812, longitude: 139.7671 },
   returnsToSource: 0,
   keptOutOfBackups: new Set<string>(),
   /** Bytes that a file copy may write before the disk is full. */

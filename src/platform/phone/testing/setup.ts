@@ -6,6 +6,7 @@ import { nativeFiles } from './native-files';
 import { nativeNetwork } from './native-network';
 import { nativeShell } from './native-shell';
 import { nativeSqlite as mockSqlite } from './native-sqlite';
+import './screen-libraries';
 
 const emitter = { addListener() {}, removeListeners() {} };
 

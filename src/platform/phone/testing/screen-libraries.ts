@@ -1,0 +1,36 @@
+// The native side of the libraries that screens use: a library's own mock where it ships one, else its native module.
+import '@shopify/flash-list/jestSetup';
+import { jest } from '@jest/globals';
+import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+import { device } from './device';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<{ default: unknown }>('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
+jest.mock('react-native-permissions', () => jest.requireActual('react-native-permissions/mock'));
+
+const emitter = { addListener() {}, removeListeners() {} };
+
+Object.assign(NativeModules, {
+  RNLocalize: {
+    getLocales: () => [
+      { languageCode: device.language, countryCode: 'JP', languageTag: `${device.language}-JP`, isRTL: false },
+    ],
+  },
+  RNCClipboard: {
+    ...emitter,
+    getString: async () => device.clipboard,
+    setString: (text: string) => void (device.clipboard = text),
+  },
+  RNCGeolocation: {
+    ...emitter,
+    setConfiguration() {},
+    getCurrentPosition: (_: unknown, found: (position: unknown) => void) => found({ coords: device.position }),
+  },
+  RNShare: { getConstants: () => ({}), open: jest.fn(async () => ({ success: true, message: '' })) },
+  RNDocumentPicker: { pick: jest.fn(), keepLocalCopy: jest.fn(), saveDocument: jest.fn() },
+  RNMapsAirModule: {},
+});
