@@ -75,6 +75,20 @@ describe('redirects', () => {
     expect(await preview(short)).toMatchObject({ resolvedUrl: link, preview: { title: 'Plum tart' } });
   });
 
+  test('a click counter is not asked', async () => {
+    serve({ [link]: tart });
+    const counted = `https://l.instagram.com/?u=${encodeURIComponent(link)}`;
+    expect(await preview(counted)).toMatchObject({ preview: { title: 'Plum tart' } });
+  });
+
+  test.each(['https://cafe.example/tart-challenge/', 'https://tsuki.base.shop/'])(
+    '%s is no wall or error',
+    async (to) => {
+      serve({ [short]: redirect(to), [to]: tart });
+      expect(await preview(short)).toMatchObject({ preview: { title: 'Plum tart' } });
+    },
+  );
+
   test('refresh tags that loop are given up', async () => {
     const refresh = (to: string) => page(`<meta http-equiv="refresh" content="0;url=${to}">`);
     serve({ [short]: refresh(link), [link]: refresh(short) });

@@ -1,12 +1,14 @@
 import type { URL } from 'whatwg-url-minimum';
 import { isMapLink } from '../links/map/read';
+import { splitLink } from '../links/parts';
 import { isShortLink, sourceKindOf } from '../links/source';
 import { parseWebUrl } from '../links/url';
+import { targetOf } from '../links/wrappers';
 import { LIMITS, type SourceKind } from '../model';
 import type { Http } from '../ports';
 import { oneLine, shorten } from '../text/tidy';
 import { getIn, type Get, type Landing, type Language, type Outcome } from './request';
-import type { FetchResult, Preview } from './result';
+import type { FetchProblem, FetchResult, Preview } from './result';
 import { isFrontPage, siteOf } from './site';
 import { unwrapInstagramPage } from './sites/instagram';
 import { mapPreview, readMapPage } from './sites/maps';
@@ -24,9 +26,19 @@ const UNWRAPPERS: Partial<Record<SourceKind, (preview: Preview, url: URL) => Pre
   instagram: unwrapInstagramPage,
   x: unwrapXPage,
 };
+const TELLING_PROBLEMS: FetchProblem[] = ['not-found', 'busy', 'timeout', 'network'];
 const CODE_PATH = /^\/[\w-]{1,16}\/?$/;
 const FORWARDING_PATH = /^\/(?:s|r|l|t|go|link|share|short)(?:\/|$)/;
 const CONTROLS = /[^\P{Cc}\n\t]/gu;
+
+/** A click counter's link carries the real one in its query. */
+function unwrapped(url: URL): URL {
+  const host = targetOf(url.href)?.host;
+  if (host === splitLink(url.href)?.host) return url;
+  const carried = [...url.searchParams.values()].find((value) => targetOf(value)?.host === host);
+  const inner = parseWebUrl(carried ?? '');
+  return inner ? unwrapped(inner) : url;
+}
 
 /** What can be had without the link's own page: the place in a map link, or a post from oEmbed. */
 async function withoutPage(get: Get, url: URL): Promise<Outcome | null> {
@@ -41,13 +53,11 @@ function fromPage(landing: Landing): Landing {
   return { preview: UNWRAPPERS[sourceKindOf(at.href)]?.(landing.preview, at) ?? landing.preview, at };
 }
 
-const problemOf = (outcome: Outcome | null): string | null =>
-  outcome && 'problem' in outcome ? outcome.problem : null;
-
 /** The page stands in for oEmbed. When both fail, oEmbed says better whether the post is gone or worth a retry. */
 function either(embed: Outcome | null, page: Landing): Landing {
-  const tellsMore = 'problem' in page && /^(?:not-found|busy|timeout|network)$/.test(problemOf(embed) ?? '');
-  return embed && ('preview' in embed || tellsMore) ? { ...embed, at: page.at } : page;
+  if (!embed) return page;
+  const tellsMore = 'preview' in embed || ('problem' in page && TELLING_PROBLEMS.includes(embed.problem));
+  return tellsMore ? { ...embed, at: page.at } : page;
 }
 
 async function follow(get: Get, url: URL): Promise<Landing> {
@@ -79,8 +89,9 @@ function withinLimits(preview: Preview): Preview {
 
 /** Reads what a link shows. It never rejects: whatever goes wrong is the result's `problem`. */
 export async function fetchPreview(http: Http, url: string, language: Language): Promise<FetchResult> {
-  const asked = parseWebUrl(url);
-  if (!asked) return { resolvedUrl: url, problem: 'refused' };
+  const link = parseWebUrl(url);
+  if (!link) return { resolvedUrl: url, problem: 'refused' };
+  const asked = unwrapped(link);
   // A page that trips up a parser must fail alone, and not stop the queue.
   const landing = await follow(getIn(language, http), asked).catch((): Landing => ({ problem: 'unreadable' }));
   const { at } = landing;

@@ -30,6 +30,13 @@ test('any markup or bytes give web addresses and real points, and throw nothing'
   );
 });
 
+test.each(['<', '<img ', '<meta og: ', '<!--', '<script></', '<svg/>', '<div itemtype=Hotel itemprop=address >'])(
+  'megabytes of %s are got through',
+  (piece) => {
+    expect(read(`<title>Plum tart</title>${piece.repeat(2_000_000 / piece.length)}`)?.title).toBe('Plum tart');
+  },
+);
+
 test('a title survives whatever follows it', () => {
   fc.assert(
     fc.property(soup, (rest) => {

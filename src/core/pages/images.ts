@@ -1,6 +1,6 @@
 import { parseWebUrl } from '../links/url';
 import { LIMITS } from '../model';
-import { attributesAt, closingTag, type Attributes } from './html/elements';
+import { attributesAt, type Attributes } from './html/elements';
 import { metaValue } from './html/outline';
 import type { Page } from './html/page';
 import { hasType, isThing, resolve, textOf, valuesOf } from './html/things';
@@ -9,13 +9,21 @@ const SOCIAL_TAGS = ['og:image', 'og:image:url', 'og:image:secure_url', 'twitter
 const OLDER_TAGS = ['image_src', 'thumbnail'];
 const NOT_THE_SUBJECT = /Organization$|^(?:Corporation|Person|WebSite|Brand|ImageObject)$/;
 const FURNITURE =
-  /logo|icon|sprite|avatar|badge|button|btn|banner|spacer|blank|pixel|loading|placeholder|emoji|captcha|\.(?:svg|gif)\b/i;
+  /logo|icon|author|sprite|avatar|badge|button|btn|banner|spacer|blank|pixel|loading|placeholder|emoji|captcha|\.(?:svg|gif)\b/i;
 const PHOTO_FILE = /\.(?:jpe?g|webp|avif)\b/i;
 const MAIN_PICTURE = /product|hero|featured|main|post-image/i;
 /** What tells apart the sizes in which a blog serves one photo. */
 const RENDITION = /^https?:|-(?:\d{2,4}x\d{2,4}|scaled)(?=\.\w{3,4}(?:\?|$))|(?<=\.(?:jpe?g|png|webp))\?.*/gi;
+const HEADING = /<h1[\s>]/i;
 const SMALLEST_PHOTO = 200;
-const MOST_EXAMINED = 60;
+const MOST_EXAMINED = 40;
+const LONGEST_TAG = 6_000;
+/** Far enough back from an `<img>` to see the link around it. */
+const LINK_REACH = 600;
+const PICTURE_FILE = /\.(?:jpe?g|png|webp|avif)\b/i;
+const DISTINCTIVE_NAME = /\/([^/?]{16,200}\.\w{3,4})$/;
+/** The full parser is slow on an interpreter, and changes nothing in an ordinary address. */
+const ORDINARY_ADDRESS = /^https?:\/\/[a-z\d.-]+\.[a-z]+\/(?!.*\.\/)[\w\-./~%?&=+,:@!]*$/;
 
 function* structuredImages({ things }: Page): Generator<string> {
   for (const thing of things.filter((each) => !hasType(each, NOT_THE_SUBJECT))) {
@@ -45,21 +53,26 @@ const isMain = (img: Attributes): boolean =>
 
 function* photosAt(page: Page, positions: number[]): Generator<Attributes> {
   for (const at of positions.slice(0, MOST_EXAMINED)) {
-    const img = attributesAt(page.source, at);
+    const img = attributesAt(page.source, at, LONGEST_TAG);
     if (isPhoto(img)) yield img;
   }
+}
+
+/** A picture inside a link to another page advertises that page. */
+function isTeaser(raw: string, at: number): boolean {
+  const before = raw.slice(Math.max(0, at - LINK_REACH), at);
+  const link = before.lastIndexOf('<a ');
+  return link > before.lastIndexOf('</a>') && !PICTURE_FILE.test(before.slice(link, before.indexOf('>', link)));
 }
 
 /** The photos of the article that holds the page's heading, and not of the teasers around it. */
 function* articlePhotos(page: Page): Generator<string> {
   const { raw } = page.source;
-  const start = raw.indexOf('<article');
-  if (start < 0) return;
-  const teaser = raw.indexOf('<article', start + 1);
-  const end = Math.min(closingTag(raw, 'article', start), teaser < 0 ? raw.length : teaser);
-  if (teaser >= 0 && !raw.slice(start, end).includes('<h1')) return;
-  const inside = page.images.filter((at) => at > start && at < end);
-  for (const img of photosAt(page, inside)) yield addressOf(img);
+  const [start, end, another] = page.articleEdges;
+  if (start === undefined || end === undefined) return;
+  if (another !== undefined && !HEADING.test(raw.slice(start, end))) return;
+  const inside = page.images.filter((at) => at > start && at < end && !isTeaser(raw, at));
+  for (const img of photosAt(page, inside)) if (PICTURE_FILE.test(addressOf(img))) yield addressOf(img);
 }
 
 function likeliestPhoto(page: Page): string[] {
@@ -70,7 +83,8 @@ function likeliestPhoto(page: Page): string[] {
 
 /** The page's pictures, the best first: `first`, those it declares, then its own photos. */
 export function imagesOf(page: Page, first: string[]): string[] {
-  const base = parseWebUrl(metaValue(page, 'base') ?? '', page.url.href)?.href ?? page.url.href;
+  const declaredBase = metaValue(page, 'base');
+  const base = (declaredBase && parseWebUrl(declaredBase, page.url.href)?.href) || page.url.href;
   const found = new Map<string, string>();
   const seen = new Set<string>();
   const add = (addresses: Iterable<string>): void => {
@@ -78,9 +92,10 @@ export function imagesOf(page: Page, first: string[]): string[] {
       if (found.size === LIMITS.images) return;
       if (!address || address.length > LIMITS.url || seen.has(address)) continue;
       seen.add(address);
-      const href = parseWebUrl(address, base)?.href;
+      const href = ORDINARY_ADDRESS.test(address) ? address : parseWebUrl(address, base)?.href;
       if (!href || href === page.url.href || href.length > LIMITS.url) continue;
-      const photo = href.replace(RENDITION, '');
+      const unsized = href.replace(RENDITION, '');
+      const photo = DISTINCTIVE_NAME.exec(unsized)?.[1] ?? unsized;
       if (!found.has(photo)) found.set(photo, href);
     }
   };

@@ -20,6 +20,13 @@ describe('the title', () => {
     expect(read(html)?.title).toBe('Plum tart');
   });
 
+  test.each([0, 600_000])('is found %i bytes into a large Instagram page', (offset) => {
+    const tags = meta({ 'og:title': 'Tsuki', 'og:description': 'Tart', 'og:image': '/a.jpg' });
+    expect(read(' '.repeat(offset) + tags + ' '.repeat(600_000), 'https://www.instagram.com/p/A/')?.title).toBe(
+      'Tsuki',
+    );
+  });
+
   test('may hold a >, and be escaped twice', () => {
     expect(read(`<meta content='Tea > coffee &amp;amp; cake' name=og:title>`)?.title).toBe('Tea > coffee & cake');
   });
@@ -47,7 +54,7 @@ describe('the pictures', () => {
   test('are absolute, distinct and the declared ones first', () => {
     const html = `<base href="https://cdn.example/p/">${meta({ 'og:image': 'a.jpg', 'twitter:image': 'crop.jpg' })}
       ${jsonLd({ '@type': 'Recipe', image: ['a-300x200.jpg', { url: '/b.jpg' }, 'javascript:alert(1)'] })}
-      <img src="advert.jpg"><article><img src="logo.jpg"><img src="data:," data-src="c.jpg"><img src="d.jpg" width="40"></article>`;
+      <img src="advert.jpg"><article><a href="/next"><img src="next.jpg"></a><img src="logo.jpg"><img src="data:," data-src="c.jpg"><img src="d.jpg" width="40"></article>`;
     expect(read(html)?.imageUrls).toEqual([
       'https://cdn.example/p/a.jpg',
       'https://cdn.example/b.jpg',

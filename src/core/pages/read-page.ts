@@ -1,4 +1,5 @@
 import type { URL } from 'whatwg-url-minimum';
+import { sourceKindOf } from '../links/source';
 import { outlineOf } from './html/outline';
 import type { Page } from './html/page';
 import { sourceOf } from './html/source';
@@ -17,8 +18,15 @@ const SITE_READERS = new Map([
   ['tabelog', readTabelog],
 ]);
 
+/** Instagram's tags are in the first 15 KB, and a megabyte of scripts follows. */
+const INSTAGRAM_HEAD = 100_000;
+const INSTAGRAM_BULK = 500_000;
+
 export function openPage(bytes: Uint8Array, url: URL, contentType: string): Page {
-  const outline = outlineOf(sourceOf(bytes, contentType));
+  const isBulky = bytes.length > INSTAGRAM_BULK && sourceKindOf(url.href) === 'instagram';
+  const head = isBulky ? outlineOf(sourceOf(bytes.subarray(0, INSTAGRAM_HEAD), contentType)) : null;
+  const isEnough = head && ['og:title', 'og:description', 'og:image'].every((name) => head.meta.has(name));
+  const outline = isEnough ? head : outlineOf(sourceOf(bytes, contentType));
   return { ...outline, url, things: jsonLdThings(outline.jsonLd) };
 }
 

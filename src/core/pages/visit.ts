@@ -35,7 +35,8 @@ function turnedAside(asked: URL, landed: URL): Landing | null {
   if (!isFrontPage(landed) || isFrontPage(asked)) return null;
   // Instagram sends visitors home when it wants them to log in; other sites do so when a page is gone.
   if (sourceKindOf(landed.href) === 'instagram') return { problem: 'wall' };
-  return siteOf(asked) === siteOf(landed) || sourceKindOf(landed.href) !== 'web' ? { problem: 'not-found' } : null;
+  const isOwnLink = siteOf(asked) === siteOf(landed) || sourceKindOf(asked.href) !== 'web';
+  return isOwnLink ? { problem: 'not-found' } : null;
 }
 
 function forwardOf(page: Page): URL | null {

@@ -15,7 +15,7 @@ const WALL_PATH = new RegExp(
 );
 /** These tell of a wall only where a redirect led to them. */
 const DETOUR_PATH = new RegExp(
-  `[/_-](?:${LOGIN}|consent|challenge|checkpoint|sorry|verify|authorize|age[-_]?(?:check|gate))(?:\\.\\w{3,4}$|/|$)`,
+  `(?:[/_-]${LOGIN}|/(?:consent|authorize|age[-_]?(?:check|gate))|^/(?:challenge|checkpoint|sorry|verify))(?:\\.\\w{3,4}$|/|$)`,
   'i',
 );
 const RETURN_KEY = /^(?:continue|next|done|dest(?:ination)?|(?:session_?)?redirect\w*|return\w*|back_?url)$/i;
@@ -41,8 +41,8 @@ export function behindWall(wall: URL): URL | null {
 export function isDetour(asked: URL, landed: URL): boolean {
   if (isWallAddress(landed)) return true;
   if (asked.pathname === landed.pathname) return false;
-  const isOtherPage = landed.pathname.split('/').every((part) => part.length < 20);
-  return (isOtherPage && DETOUR_PATH.test(landed.pathname)) || behindWall(landed)?.pathname === asked.pathname;
+  const hasNoSlug = landed.pathname.split('/').every((part) => part.length < 20);
+  return (hasNoSlug && DETOUR_PATH.test(landed.pathname)) || behindWall(landed)?.pathname === asked.pathname;
 }
 
 /** The empty frame that a big site serves in place of a post, titled with nothing but its own name or slogan. */

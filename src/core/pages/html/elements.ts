@@ -8,8 +8,6 @@ export interface Tag {
   attributes: Attributes;
 }
 
-/** Room for the longest description that is kept, written as entities. */
-const LONGEST_TAG = 100_000;
 const TAG_PART = /=\s{0,9}(?:"[^"]*"|'[^']*')|>/g;
 const ELEMENT_START = /<([a-z][a-z\d]*)/iy;
 const LONGEST_TEXT = 5_000;
@@ -39,13 +37,11 @@ export function tagsIn(html: string): Tag[] {
   return tags;
 }
 
-/** The markup of the tag that starts at `from`, or '' if it is absurdly long. */
-export function tagText(source: Source, from: number, to: number = tagEnd(source.raw, from)): string {
-  return to - from > LONGEST_TAG ? '' : source.text(from, to);
+/** The attributes of the tag that starts at `from`; none if it is longer than `longest`. */
+export function attributesAt(source: Source, from: number, longest: number): Attributes {
+  const length = tagEnd(source.raw.slice(from, from + longest), 0);
+  return tagsIn(source.text(from, from + length))[0]?.attributes ?? {};
 }
-
-export const attributesAt = (source: Source, from: number): Attributes =>
-  tagsIn(tagText(source, from))[0]?.attributes ?? {};
 
 /** What a reader sees of a piece of markup, with its line breaks. */
 export function plainText(html: string): string {

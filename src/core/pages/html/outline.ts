@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { closingTag, tagEnd, tagsIn, tagText } from './elements';
+import { closingTag, tagEnd, tagsIn } from './elements';
 import type { Source } from './source';
 
 /** The few parts of a page that say what it is. */
@@ -12,13 +12,16 @@ export interface Outline {
   jsonLd: string[];
   /** Where each `<img>` starts. */
   images: number[];
+  /** Where each `<article>` and `</article>` starts. */
+  articleEdges: number[];
 }
 
-const LANDMARK = /<(?:!--|(script|style|svg|textarea|title|meta|link|base|img)(?=[\s>/]))/gi;
+const LANDMARK = /<(?:!--|(script|style|svg|textarea|title|meta|link|base|img|\/?article)(?=[\s>/]))/gi;
 const USEFUL_META = /title|description|image|thumbnail|og:|article:|geo\.|icbm|location:|contact_|refresh/i;
 const USEFUL_LINK = /image_src/i;
 const JSON_LD = /ld(?:\+|&#\w{2,4};)json/i;
 const MOST_TAGS = 500;
+const MOST_META = 400_000;
 const MOST_JSON_LD = 1_000_000;
 const LONGEST_TITLE = 20_000;
 
@@ -52,7 +55,9 @@ export function outlineOf(source: Source): Outline {
   const tags: string[] = [];
   const jsonLd: string[] = [];
   const images: number[] = [];
+  const articleEdges: number[] = [];
   let title = '';
+  let metaSize = 0;
   let jsonLdSize = 0;
 
   LANDMARK.lastIndex = 0;
@@ -65,6 +70,8 @@ export function outlineOf(source: Source): Outline {
       LANDMARK.lastIndex = close;
     } else if (name === 'img') {
       if (images.length < MOST_TAGS) images.push(start);
+    } else if (name.endsWith('article')) {
+      if (articleEdges.length < MOST_TAGS) articleEdges.push(start);
     } else {
       const opened = tagEnd(raw, start);
       const end = contentEnd(raw, name, opened);
@@ -75,11 +82,11 @@ export function outlineOf(source: Source): Outline {
       } else if (name === 'script') {
         if (JSON_LD.test(tag) && (jsonLdSize += end - start) <= MOST_JSON_LD) jsonLd.push(source.text(opened, end));
       } else if (name === 'meta' ? USEFUL_META.test(tag) : name === 'link' ? USEFUL_LINK.test(tag) : name === 'base') {
-        if (tags.length < MOST_TAGS) tags.push(tagText(source, start, opened));
+        if (tags.length < MOST_TAGS && (metaSize += tag.length) <= MOST_META) tags.push(source.text(start, opened));
       }
     }
   }
-  return { source, title, meta: metaOf(tags.join('')), jsonLd, images };
+  return { source, title, meta: metaOf(tags.join('')), jsonLd, images, articleEdges };
 }
 
 /** The first value under the first of these names that the page has. */

@@ -4,7 +4,7 @@ import { oneLine } from '../../text/tidy';
 /** Something that a page describes in schema.org's terms, whether by JSON-LD, microdata or RDFa. */
 export type Thing = Record<string, unknown>;
 
-const MOST_VALUES = 500;
+const MOST_VALUES = 200;
 
 export const isThing = (value: unknown): value is Thing =>
   typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -5,7 +5,7 @@ import { pinOf, placeOfThing } from './stated';
 
 const PLACE_TYPE = /place|business|restaurant|hotel|cafe|\bbar\b|landmark|venue/i;
 /** Fewer decimals than a building needs stand for a town. */
-const PRECISE_PAIR = /^(-?\d{1,2}\.\d{4,})\s*[;, ]\s*(-?\d{1,3}\.\d{4,})$/;
+const PRECISE_PAIR = /^(-?\d{1,2}\.\d{4,})[;,\s]+(-?\d{1,3}\.\d{4,})$/;
 
 /**
  * The place in Open Graph's tags. Site builders put the owner's `og:latitude` on every page, so that counts only

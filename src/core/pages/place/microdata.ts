@@ -4,10 +4,16 @@ import type { Source } from '../html/source';
 import { localName, type Thing } from '../html/things';
 
 const PLACE_PROPERTY = /prop(?:erty)?=["']?(?:v:|schema:)?(?:streetAddress|street-address|address|latitude)["'\s>]/g;
-const SCOPE = /\s(?:itemtype|typeof)=/;
+/** The start of any thing but the page's own furniture. */
+const SCOPE =
+  /\s(?:itemtype|typeof)=(?![^\s>]{0,40}(?:WebPage|WebSite|WP[A-Z]|Breadcrumb|ListItem|Navigation|ImageObject))/;
+/** Roles that are never the page's subject, even when what holds them lies outside the part that is parsed. */
+const CREDITS = /^(?:publisher|author|creator|provider|seller|brand|copyrightHolder|sourceOrganization)$/;
 /** How far from an address its owner's other properties are looked for. Parsing a whole page is too slow. */
-const REACH = 50_000;
+const REACH_BACK = 150_000;
+const REACH = 30_000;
 const TAIL = 3_000;
+const MOST_THINGS = 200;
 const DEEPEST = 300;
 const LONGEST_VALUE = 1_000;
 
@@ -28,7 +34,8 @@ interface OpenElement {
 }
 
 function propertyNames(attributes: Attributes): string[] {
-  const terms = (attributes.itemprop ?? attributes.property ?? '').match(/\S+/g) ?? [];
+  const relation = attributes.rel?.includes(':') ? attributes.rel : undefined;
+  const terms = (attributes.itemprop ?? attributes.property ?? relation)?.match(/\S+/g) ?? [];
   return terms.map(localName).map((name) => SYNONYMS.get(name) ?? name);
 }
 
@@ -53,7 +60,7 @@ function parse(html: string): Thing[] {
         if (owner && names.length > 0) state(owner, names, element.scope);
         // Sites nest a bare Place in a hotel or a listing to mean "located at".
         else if (owner && /(?:Place|PostalAddress|GeoCoordinates)$/.test(type ?? '')) element.scope = owner;
-        else things.push(element.scope);
+        else if (things.length < MOST_THINGS && !names.some((name) => CREDITS.test(name))) things.push(element.scope);
       } else if (owner && names.length > 0) {
         const value = attributes.content ?? (names.includes('url') ? attributes.href : undefined);
         if (value === undefined) element.pending = { owner, names, from: texts.length };
@@ -78,7 +85,7 @@ export function markedUpThings(source: Source): Thing[] {
   const first = raw.search(PLACE_PROPERTY);
   if (first < 0) return [];
   const last = [...raw.slice(first, first + REACH).matchAll(PLACE_PROPERTY)].at(-1)?.index ?? 0;
-  const earliest = Math.max(0, first - REACH);
+  const earliest = Math.max(0, first - REACH_BACK);
   const scope = raw.slice(earliest, first + TAIL).search(SCOPE);
   return scope < 0 ? [] : parse(source.text(Math.max(0, raw.lastIndexOf('<', earliest + scope)), first + last + TAIL));
 }

@@ -81,6 +81,16 @@ test.each([
   expect(read(html, 'https://moon-cafe.example/plums')?.place).toBeNull();
 });
 
+test('a chain’s page for one branch is about that branch', () => {
+  expect(read(listing + jsonLd(shop), 'https://moon.example/stores/whitby')?.place).toEqual(found);
+});
+
+test('reads the older RDFa vocabulary', () => {
+  const html = `<div typeof="v:Organization"><h1 rel="v:name">Moon Cafe</h1><p rel="v:address">
+    <b property="v:street-address">8 Quay Lane</b>, <b property="v:locality">Whitby</b></p></div>`;
+  expect(read(listing + html)?.place).toEqual({ name: 'Moon Cafe', address: '8 Quay Lane, Whitby' });
+});
+
 test('a company’s front page is not a place', () => {
   expect(read(listing + jsonLd({ ...shop, '@type': 'Corporation' }), 'https://moon-cafe.example/')?.place).toBeNull();
 });

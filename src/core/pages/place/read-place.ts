@@ -1,3 +1,4 @@
+import { sourceKindOf } from '../../links/source';
 import type { StatedPlace } from '../../model';
 import { metaValue } from '../html/outline';
 import type { Page } from '../html/page';
@@ -6,16 +7,18 @@ import { nameKey, titleParts } from '../title';
 import { geoTagPin, openGraphPlace } from './meta-tags';
 import { markedUpThings } from './microdata';
 import { placeOfThing, statedPlace } from './stated';
-import { isNamedInTitle, isShopFront, isSiteOwner, isWork } from './subject';
+import { isBranchPage, isForSale, isNamedInTitle, isShopFront, isSiteOwner, isWork, signsTitle } from './subject';
 
 /** Somewhere that people go for its own sake. */
 const DESTINATION =
   /Restaurant|Cafe|BarOrPub|Bakery|Brewery|Winery|Distillery|IceCream|FoodEstab|Hotel|Hostel|Motel|Resort|Lodging|BedAndBreakfast|Campground|VacationRental|Tourist|Museum|Park$|Zoo|Aquarium|Landmark|Beach|Temple|Church|Theater|Venue|Stadium|NightClub|ArtGallery|DaySpa/i;
 const OFFICE = /Organi[sz]ation$|^(?:Corporation|NGO|Brand|ProfessionalService|Online\w+)$/i;
 const SHOP = /LocalBusiness|Store$/i;
-const NEVER_A_PLACE = /^(?:Person|JobPosting|Web[Ss]ite|WPFooter|WPHeader|PostalAddress|ContactPoint)$/;
+const NEVER_A_PLACE =
+  /^(?:Person|JobPosting|Web[Ss]ite|WPFooter|WPHeader|PostalAddress|ContactPoint|City|State|Country|AdministrativeArea)$/;
 const EVENT = /Event$|^Festival$/;
 const REVIEW = /^Review/;
+const MOST_SUBJECTS = 50;
 
 const isDestination = (thing: Thing): boolean => hasType(thing, DESTINATION);
 
@@ -41,22 +44,21 @@ function declaredSubjects(page: Page, things: Thing[]): Thing[] {
     ...[thing.contentLocation, thing.mainEntity, thing.about].flatMap(under),
   ]);
   return [...heldHere.flatMap((event) => under(event.location)), ...subjects].filter(
-    (thing) => !hasType(thing, NEVER_A_PLACE) && !isSiteOwner(page, thing),
+    (thing, index) => index < MOST_SUBJECTS && !hasType(thing, NEVER_A_PLACE) && !isSiteOwner(page, thing),
   );
 }
 
 function isSubject(page: Page, thing: Thing, onWork: boolean): boolean {
   if (hasType(thing, NEVER_A_PLACE)) return false;
   const isOffice = hasType(thing, OFFICE) && !isDestination(thing) && !hasType(thing, SHOP);
+  const name = textOf(thing.name);
   if (isSiteOwner(page, thing)) {
     if (isDestination(thing)) return !onWork || isShopFront(page);
-    return !isOffice && !onWork && isShopFront(page);
+    return !isOffice && !onWork && (isShopFront(page) || isBranchPage(page, name));
   }
-  const name = textOf(thing.name);
-  if (!isNamedInTitle(page, name)) return isDestination(thing) && !onWork;
-  // A publisher's name ends the titles of its pages; a subject's starts them.
-  const isSignature = titleParts(page.title).slice(1).map(nameKey).at(-1) === nameKey(name);
-  return isDestination(thing) ? !(onWork && isSignature) : !isSignature && !(isOffice && onWork);
+  if (!onWork && isDestination(thing)) return true;
+  if (!isNamedInTitle(page, name) || signsTitle(page, name)) return false;
+  return !onWork || isDestination(thing) || (!isOffice && !isForSale(page));
 }
 
 function structuredPlace(page: Page, things: Thing[], onWork: boolean): StatedPlace | null {
@@ -75,12 +77,16 @@ function withGeoTags(page: Page, place: StatedPlace | null, heading: string): St
   return isNamed ? statedPlace(label, '', pin) : null;
 }
 
+/** Social sites, big shops and recipes have the largest pages, and no place worth searching them for. */
+const mayMarkUpPlace = (page: Page): boolean =>
+  sourceKindOf(page.url.href) === 'web' && !page.things.some((thing) => hasType(thing, /^Recipe$/));
+
 /** The place that the page is about, never its publisher's office. */
 export function placeOf(page: Page, title: string): StatedPlace | null {
   const heading = titleParts(title)[0] ?? '';
   let onWork = isWork(page, page.things);
   let place = structuredPlace(page, page.things, onWork);
-  if (!place) {
+  if (!place && mayMarkUpPlace(page)) {
     const markedUp = markedUpThings(page.source);
     onWork ||= isWork(page, markedUp);
     place = structuredPlace(page, markedUp, onWork);

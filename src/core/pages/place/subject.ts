@@ -8,12 +8,16 @@ import { nameKey, titleParts } from '../title';
 const WORK = /(?:Article|Posting|Recipe|Products?|ProductGroup)$/;
 const WORK_PATH = /\/(?:blogs?|news|articles?|column|journal|magazine|products?|recipes?)\/./i;
 const VISITOR_PATH = /\/(?:access|about|contact|info|location|map|directions|visit|hours)[\w.-]{0,12}\/?$/i;
+const BRANCH_PATH = /\/(?:stores?|shops?|locations?|branch(?:es)?|tenpo)\/./i;
+
+export const isForSale = (page: Page): boolean =>
+  /^(?:og:)?product/i.test(metaValue(page, 'og:type') ?? '') || page.things.some((thing) => hasType(thing, /Product/));
 
 /** Whether the page is an article, a recipe or a product, whose site may still state its own address on it. */
 export const isWork = (page: Page, things: Thing[]): boolean =>
   things.some((thing) => hasType(thing, WORK)) ||
   page.meta.has('article:published_time') ||
-  /^(?:og:)?product/i.test(metaValue(page, 'og:type') ?? '') ||
+  isForSale(page) ||
   WORK_PATH.test(page.url.pathname);
 
 /** The pages on which a shop's own site is about the shop. */
@@ -27,6 +31,23 @@ export function isNamedInTitle(page: Page, name: string): boolean {
     const lead = nameKey(titleParts(title)[0] ?? '');
     return nameKey(title).includes(key) || (lead.length >= key.length / 2 && key.includes(lead));
   });
+}
+
+/** A publisher's name ends the titles of its pages; a subject's starts them. */
+export function signsTitle(page: Page, name: string): boolean {
+  const key = nameKey(name);
+  const [lead = '', ...rest] = titleParts(page.title).map(nameKey);
+  const last = rest.at(-1);
+  return Boolean(last && (last.includes(key) || key.includes(last)) && !lead.includes(key) && !key.includes(lead));
+}
+
+/** Whether a chain's page is about the branch of that name, which says more than the chain's own. */
+export function isBranchPage(page: Page, name: string): boolean {
+  const key = nameKey(name);
+  const chain = [siteOf(page.url), metaValue(page, 'og:site_name') ?? ''].map(nameKey);
+  return (
+    BRANCH_PATH.test(page.url.pathname) && !chain.includes(key) && isNamedInTitle(page, name) && !signsTitle(page, name)
+  );
 }
 
 /** Whether the thing is whoever runs the site. */

@@ -5,13 +5,15 @@ import type { Preview } from '../result';
 
 /** Goods, printed books, e-books and the mobile site each name the main photo differently. */
 const PHOTO_IDS = ['landingImage', 'imgBlkFront', 'ebooksImgBlkFront', 'main-image'];
+/** The tag can hold a whole small picture. */
+const LONGEST_TAG = 200_000;
 const FIRST_ADDRESS = /https?:[^"]+/;
 
 function photoOf({ source }: Page): string[] {
   for (const id of PHOTO_IDS) {
     const at = tagWith(source, ` id="${id}"`);
     if (at < 0) continue;
-    const img = attributesAt(source, at);
+    const img = attributesAt(source, at, LONGEST_TAG);
     const sizes = [img['data-old-hires'], img['data-a-hires'], img.src, img['data-a-dynamic-image']];
     const address = sizes
       .map((size) => (size?.startsWith('data:') ? '' : FIRST_ADDRESS.exec(size ?? '')?.[0]))

@@ -3,7 +3,7 @@ import type { Get, Outcome } from '../request';
 import { askOembed } from './oembed';
 
 const ENDPOINT = 'https://www.youtube.com/oembed?format=json&url=';
-const VIDEO_PATH = /^\/(?:shorts|live|embed|v)\/([\w-]+)/;
+const VIDEO_PATH = /^\/(?:shorts|live|embed|v|watch)\/(?!videoseries)([\w-]+)/;
 
 function plainLink({ hostname, pathname, searchParams }: URL): string | null {
   const inPath = hostname.endsWith('youtu.be') ? pathname.split('/')[1] : VIDEO_PATH.exec(pathname)?.[1];
