@@ -58,3 +58,6 @@ export type SourceKind = 'instagram' | 'x' | 'tiktok' | 'youtube' | 'shop' | 'we
 /** The built-in genres, by their stored English names. Screens show them translated. */
 export const BUILT_IN_GENRES = ['Cooking', 'Food', 'Travel', 'Animals', 'Fashion', 'Other'] as const;
 export type BuiltInGenre = (typeof BUILT_IN_GENRES)[number];
+
+/** How long a deletion can be undone. */
+export const UNDO_MS = 8000;

@@ -1,0 +1,56 @@
+import type { CompiledQuery, DatabaseConnection, Driver, QueryResult } from 'kysely';
+import type { SqlConnection, SqlValue } from '../ports';
+import type { Table } from './schema';
+
+const WRITE = /^\s*(insert|update|delete)(?: or \w+)?(?: into| from)? "?(\w+)/;
+
+/** The tables that foreign keys also change when rows are deleted. */
+const CASCADES: Partial<Record<Table, Table[]>> = {
+  items: ['itemSearch', 'linkIdentities', 'images', 'itemTags', 'planStops', 'fetchJobs'],
+  genres: ['items'],
+  tags: ['itemTags'],
+  plans: ['planStops'],
+};
+
+function tablesWrittenBy(sql: string): Table[] {
+  const [, verb, table] = (WRITE.exec(sql) ?? []) as [string?, string?, Table?];
+  if (!table) return [];
+  return verb === 'delete' ? [table, ...(CASCADES[table] ?? [])] : [table];
+}
+
+export async function rollBack(connection: SqlConnection): Promise<void> {
+  // After a full disk or an I/O error SQLite has rolled back already, and the error to report is that one.
+  await connection.execute('rollback').catch(() => undefined);
+}
+
+/** Runs Kysely on the host's one connection, and tells `announce` which tables each committed transaction wrote. */
+export function createDriver(connection: SqlConnection, announce: (tables: ReadonlySet<Table>) => void): Driver {
+  let written = new Set<Table>();
+
+  const session: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      for (const table of tablesWrittenBy(sql)) written.add(table);
+      return { rows: (await connection.execute(sql, parameters as SqlValue[])) as Row[] };
+    },
+    streamQuery() {
+      throw new Error('SQLite results are not streamed.');
+    },
+  };
+
+  return {
+    init: async () => undefined,
+    // Kysely lends SQLite's connection to one caller at a time.
+    acquireConnection: async () => session,
+    releaseConnection: async () => undefined,
+    async beginTransaction() {
+      written = new Set();
+      await connection.execute('begin immediate');
+    },
+    async commitTransaction() {
+      await connection.execute('commit');
+      if (written.size > 0) announce(written);
+    },
+    rollbackTransaction: () => rollBack(connection),
+    destroy: () => connection.close(),
+  };
+}

@@ -1,0 +1,31 @@
+import type { SqlConnection } from '../ports';
+import { first } from './migrations/001-first';
+import { rollBack } from './driver';
+
+/** Each migration is a list of single statements. Once released, one is never edited: add another. */
+export const MIGRATIONS: readonly (readonly string[])[] = [first];
+
+export class NewerDatabase extends Error {}
+
+async function storedVersion(connection: SqlConnection): Promise<number> {
+  const [row] = await connection.execute('pragma user_version');
+  return Number(row?.user_version);
+}
+
+/** Commits each pending migration together with its version number, so that a failed one leaves nothing behind. */
+export async function migrate(connection: SqlConnection, migrations = MIGRATIONS): Promise<void> {
+  const version = await storedVersion(connection);
+  if (version > migrations.length) throw new NewerDatabase(`The library is in format ${version}.`);
+
+  for (const [offset, statements] of migrations.slice(version).entries()) {
+    await connection.execute('begin immediate');
+    try {
+      for (const statement of statements) await connection.execute(statement);
+      await connection.execute(`pragma user_version = ${version + offset + 1}`);
+      await connection.execute('commit');
+    } catch (error) {
+      await rollBack(connection);
+      throw error;
+    }
+  }
+}

@@ -1,0 +1,59 @@
+import { sql } from 'kysely';
+import { anyOf } from '../database/bulk';
+import type { Db } from '../database/schema';
+import { newestFirst, selectItems, type ItemFilter, type ItemQuery } from './filter';
+import { pinOf, type Item } from './item';
+
+const COLUMNS = [
+  'id',
+  'url',
+  'title',
+  'sourceKind',
+  'localThumbPath',
+  'genreId',
+  'shopName',
+  'address',
+  'eventDate',
+  'createdAt',
+  'fetchStatus',
+  'findings',
+] as const;
+
+/** What lists show of an item. */
+export type Card = Pick<Item, (typeof COLUMNS)[number] | 'pin' | 'toVisit'>;
+
+export interface CardPage {
+  cards: Card[];
+  /** Where the next page starts, or null at the end. */
+  next: Cursor | null;
+}
+
+export type Cursor = [createdAt: number, seq: number];
+
+/** The first page is about two screens, to show something soon. */
+const FIRST_PAGE = 24;
+const LATER_PAGES = 150;
+
+async function selectCards(query: ItemQuery): Promise<(Card & { seq: number })[]> {
+  const rows = await query.select([...COLUMNS, 'seq', 'toVisit', 'lat', 'lng', 'pinPrecision']).execute();
+  return rows.map(({ lat, lng, pinPrecision, ...row }) => ({
+    ...row,
+    toVisit: row.toVisit === 1,
+    pin: pinOf({ lat, lng, pinPrecision }),
+  }));
+}
+
+export async function readCardPage(db: Db, filter: ItemFilter, after: Cursor | null): Promise<CardPage> {
+  const size = after ? LATER_PAGES : FIRST_PAGE;
+  const query = newestFirst(selectItems(db, filter)).limit(size);
+  const cards = await selectCards(after ? query.where(sql<boolean>`(createdAt, seq) < (${sql.join(after)})`) : query);
+  const last = cards[size - 1];
+  return { cards, next: last ? [last.createdAt, last.seq] : null };
+}
+
+/** In the order of `ids`, without those that are gone. */
+export async function readCards(db: Db, ids: readonly string[]): Promise<Card[]> {
+  const cards = await selectCards(db.selectFrom('items').where('id', 'in', anyOf(ids)));
+  const byId = new Map(cards.map((card) => [card.id, card]));
+  return ids.flatMap((id) => byId.get(id) ?? []);
+}

@@ -1,0 +1,20 @@
+import { DateTime } from 'luxon';
+import type { Day } from '../model';
+import { Refusal } from '../refusal';
+
+/** Typed text is refused when too long, never cut. */
+export function withinLimit(text: string, limit: number): string {
+  if (text.length > limit) throw new Refusal({ code: 'tooLong', limit });
+  return text;
+}
+
+export function checkedName(name: string, limit: number): string {
+  if (!name) throw new Refusal({ code: 'emptyName' });
+  return withinLimit(name, limit);
+}
+
+export function checkedDay(day: Day | null): Day | null {
+  if (day !== null && DateTime.fromISO(day, { zone: 'utc' }).toISODate() !== day)
+    throw new Refusal({ code: 'badDate' });
+  return day;
+}

@@ -1,0 +1,19 @@
+import { mkdirSync } from 'node:fs';
+import { readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { pathToFileURL } from 'node:url';
+import type { ImageStore } from '../../core/ports';
+
+/** Pictures in a folder, for tests and benchmarks. Node has no decoder, so they keep their size. */
+export function nodeImages(folder: string): ImageStore {
+  mkdirSync(folder, { recursive: true });
+  const write = (name: string, bytes: Uint8Array): Promise<void> => writeFile(join(folder, name), bytes);
+  return {
+    write,
+    writeResized: (name, bytes) => write(name, bytes).then(() => true),
+    read: (name) => readFile(join(folder, name)).catch(() => null),
+    remove: (name) => rm(join(folder, name), { force: true }),
+    list: () => readdir(folder),
+    uri: async (name) => pathToFileURL(join(folder, name)).href,
+  };
+}
