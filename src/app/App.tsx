@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { App as OpenApp } from '../core/commands/app';
+import type { Host } from '../platform/host';
+import { AppProvider } from '../queries/app';
+import { useRead } from '../queries/read';
+import { ConfirmProvider } from '../ui/device/Confirm';
+import { KeyboardProvider } from '../ui/device/Keyboard';
+import { ToastProvider } from '../ui/Toast';
+import { CrashBoundary, StoppedScreen } from './Interruptions';
+import { Look } from './Look';
+import { Navigation } from './Navigation';
+import { useStartUp } from './start-up';
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });
+
+function Library(): ReactElement | null {
+  const settings = useRead('readSettings');
+  if (!settings) return null;
+  return (
+    <Look language={settings.language} appearance={settings.appearance}>
+      <ConfirmProvider>
+        <ToastProvider>
+          <Navigation welcomeSeen={settings.welcomeSeen === 1} />
+        </ToastProvider>
+      </ConfirmProvider>
+    </Look>
+  );
+}
+
+function Running({ app }: { app: OpenApp }): ReactElement {
+  return (
+    <AppProvider app={app}>
+      <CrashBoundary standsAlone>
+        <Library />
+      </CrashBoundary>
+    </AppProvider>
+  );
+}
+
+export function App({ host }: { host: Host }): ReactElement {
+  const [state, start] = useStartUp(host);
+  return (
+    <GestureHandlerRootView style={styles.fill}>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          {state.kind === 'running' && <Running app={state.app} />}
+          {state.kind === 'stopped' && <StoppedScreen reason={state.reason} onStart={start} />}
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

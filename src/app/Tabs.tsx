@@ -1,0 +1,54 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import House from 'lucide-react-native/icons/house';
+import Map from 'lucide-react-native/icons/map';
+import Route from 'lucide-react-native/icons/route';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../i18n';
+import { HomeScreen } from '../screens/home/HomeScreen';
+import { PlansScreen } from '../screens/plans/PlansScreen';
+import type { TabRoutes } from '../screens/routes';
+import { SettingsScreen } from '../screens/settings/SettingsScreen';
+import { Icon } from '../ui/Icon';
+import { useColours, useIsWide } from '../ui/theme';
+import { CalendarScreen, MapScreen } from './lazy-screens';
+import { screenLayout } from './ScreenFrame';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const ICONS = { Home: House, Map, Calendar: CalendarDays, Plans: Route, Settings };
+const BAR_HEIGHT = 58;
+const RAIL_WIDTH = 200;
+
+export function Tabs(): ReactElement {
+  const t = useT();
+  const colours = useColours();
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenLayout={screenLayout}
+      screenOptions={({ route }) => ({
+        headerShown: false,
+        title: t(`common.tabs.${route.name}`),
+        tabBarIcon: ({ color }) => <Icon shape={ICONS[route.name]} size={23} colour={color as string} />,
+        tabBarPosition: wide ? 'left' : 'bottom',
+        tabBarLabelPosition: wide ? 'beside-icon' : 'below-icon',
+        tabBarActiveTintColor: colours.accent,
+        tabBarInactiveTintColor: colours.muted,
+        tabBarActiveBackgroundColor: wide ? colours.accentSoft : undefined,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { fontSize: wide ? 15 : 11, lineHeight: wide ? 20 : 15, fontWeight: '600' },
+        tabBarStyle: wide ? { minWidth: RAIL_WIDTH, width: RAIL_WIDTH } : { height: BAR_HEIGHT + bottom },
+      })}
+    >
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Calendar" component={CalendarScreen} />
+      <Tab.Screen name="Plans" component={PlansScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

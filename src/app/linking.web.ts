@@ -1,0 +1,33 @@
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import type { Routes } from '../screens/routes';
+
+/** These screens make sense only in answer to something, so their addresses open Home. */
+const PASSING = /^\/?(welcome|received)\b/;
+
+/** The screens' addresses in a browser. Until Welcome has been seen, every address opens it. */
+export const linkingFor = (welcomeSeen: boolean): LinkingOptions<Routes> | undefined => ({
+  prefixes: [],
+  getStateFromPath: (path, options) =>
+    welcomeSeen ? getStateFromPath(PASSING.test(path) ? '/' : path, options) : undefined,
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Welcome: 'welcome',
+      Tabs: { screens: { Home: '', Map: 'map', Calendar: 'calendar', Plans: 'plans', Settings: 'settings' } },
+      Item: 'item/:id',
+      AdjustPin: 'item/:id/pin',
+      NeedsPin: 'needs-a-pin',
+      ToVisit: 'to-visit',
+      Plan: 'plan/:id',
+      NewPlan: { path: 'new-plan', parse: { itemIds: (ids: string) => ids.split(',').filter(Boolean) } },
+      ShareReceiver: 'received',
+      Waiting: 'waiting',
+      Paywall: 'premium',
+      Genres: 'genres',
+      Import: 'import',
+      Backup: 'backup',
+      Legal: 'legal/:page',
+      Credits: 'credits',
+    },
+  },
+});

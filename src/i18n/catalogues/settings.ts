@@ -1,0 +1,51 @@
+import type { Translation } from '../translation';
+
+export const en = {
+  plan: 'Your plan',
+  restorePurchases: 'Restore purchases',
+  library: 'Library',
+  import: 'Import',
+  export: 'Export',
+  backup: 'Back up and restore',
+  lastBackup: 'Last backup: {{date}}',
+  noBackup: 'No backup yet',
+  language: 'Language',
+  appearance: 'Appearance',
+  system: 'System',
+  light: 'Light',
+  dark: 'Dark',
+  sendNotes: 'Let the AI read my notes',
+  sendNotesText: 'An item’s note is sent to the AI service along with its post.',
+  about: 'About',
+  deleteAll: 'Delete all data',
+  deleteAllText:
+    'Every item, photo, tag, custom genre, plan and waiting link is removed from this device. This cannot be undone. Your trial or subscription stays as it is.',
+  backUpFirst: 'Back up first',
+  deleteEverything: 'Delete everything',
+  deletedAll: 'All data has been deleted',
+};
+
+export const ja: Translation<typeof en> = {
+  plan: 'ご利用プラン',
+  restorePurchases: '購入を復元',
+  library: 'ライブラリ',
+  import: '取り込む',
+  export: '書き出す',
+  backup: 'バックアップと復元',
+  lastBackup: '前回のバックアップ：{{date}}',
+  noBackup: 'バックアップはまだありません',
+  language: '言語',
+  appearance: '外観',
+  system: '端末の設定',
+  light: 'ライト',
+  dark: 'ダーク',
+  sendNotes: 'メモをAIに送る',
+  sendNotesText: '投稿の内容と一緒に、アイテムのメモもAIサービスに送信します。',
+  about: 'このアプリについて',
+  deleteAll: 'すべてのデータを削除',
+  deleteAllText:
+    'アイテム、写真、タグ、オリジナルのジャンル、プラン、保存待ちのリンクを、この端末からすべて削除します。元には戻せません。無料体験やプレミアムの状態は変わりません。',
+  backUpFirst: '先にバックアップする',
+  deleteEverything: 'すべて削除する',
+  deletedAll: 'すべてのデータを削除しました',
+};

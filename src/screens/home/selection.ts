@@ -1,0 +1,25 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { onBackButton } from '../../ui/device/page';
+import type { Selection } from '../shared/CardGrid';
+
+export interface HomeSelection extends Selection {
+  set(ids: string[]): void;
+  end(): void;
+}
+
+export function useSelection(): HomeSelection {
+  const [ids, setIds] = useState<ReadonlySet<string> | null>(null);
+  const selecting = ids !== null;
+
+  const toggle = useCallback((id: string) => {
+    setIds((before) => {
+      const after = new Set(before);
+      if (!after.delete(id)) after.add(id);
+      return after;
+    });
+  }, []);
+
+  useFocusEffect(useCallback(() => (selecting ? onBackButton(() => setIds(null)) : undefined), [selecting]));
+  return { ids, toggle, set: (chosen) => setIds(new Set(chosen)), end: () => setIds(null) };
+}

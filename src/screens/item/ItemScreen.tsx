@@ -1,0 +1,89 @@
+import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import type { ItemDetail } from '../../core/commands/items/browse';
+import { hostOf } from '../../core/links/url';
+import { useT } from '../../i18n';
+import { useRefresh } from '../../queries/app';
+import { useRead } from '../../queries/read';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/device/Confirm';
+import { EmptyState } from '../../ui/EmptyState';
+import { IconButton } from '../../ui/IconButton';
+import { useToast } from '../../ui/Toast';
+import { OrganizeSection } from '../organize/OrganizeSection';
+import { useGoBack, type ScreenProps } from '../routes';
+import { useBusyAct } from '../shared/act';
+import { useDeleteItems } from '../shared/delete-items';
+import { useLeaveGuard } from '../shared/leave-guard';
+import { Screen } from '../shared/Screen';
+import { Carousel } from './Carousel';
+import { useItemForm } from './form';
+import { ItemFields, TitleField } from './ItemFields';
+import { PostText } from './PostText';
+import { Source } from './Source';
+
+function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deleting: boolean): void }): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const confirm = useConfirm();
+  const goBack = useGoBack();
+  const refresh = useRefresh();
+  const deleteItems = useDeleteItems();
+  const [act, busy] = useBusyAct();
+  const form = useItemForm(item);
+  const allowLeaving = useLeaveGuard(form.unsaved);
+
+  async function save(): Promise<void> {
+    if (!(await act((api) => api.editItem(item.id, form.edits))).ok) return;
+    await refresh('readItemDetail');
+    form.markSaved();
+    toast({ text: t('item.saved') });
+  }
+
+  async function remove(): Promise<void> {
+    const question = {
+      title: t('item.deleteTitle'),
+      text: t('item.deleteText'),
+      yes: t('common.delete'),
+      no: t('common.cancel'),
+    };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    onDeleting(true);
+    if (!(await deleteItems([item.id]))) return onDeleting(false);
+    allowLeaving();
+    goBack();
+  }
+
+  return (
+    <Screen
+      title={item.shopName ?? hostOf(item.url)}
+      actions={<IconButton icon={Trash} label={t('common.delete')} onPress={remove} />}
+      footer={<Button kind="primary" label={t('common.save')} disabled={!form.unsaved} busy={busy} onPress={save} />}
+    >
+      <Carousel item={item} />
+      <Source item={item}>
+        <TitleField form={form} />
+      </Source>
+      <OrganizeSection item={item} form={form} />
+      <ItemFields item={item} form={form} />
+      <PostText item={item} />
+    </Screen>
+  );
+}
+
+export function ItemScreen({ route }: ScreenProps<'Item'>): ReactElement {
+  const t = useT();
+  const stored = useRead('readItemDetail', route.params.id);
+  // While the user deletes it, the item stays on the screen that is sliding away.
+  const [leaving, setLeaving] = useState<ItemDetail | null>(null);
+  const item = leaving ?? stored;
+
+  if (item)
+    return <ItemEditor key={item.id} item={item} onDeleting={(deleting) => setLeaving(deleting ? item : null)} />;
+  return (
+    <Screen title={t('item.screen')}>
+      {item === null && <EmptyState icon={FileQuestionMark} title={t('item.gone')} text={t('item.goneText')} />}
+    </Screen>
+  );
+}

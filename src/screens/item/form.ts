@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import type { ItemDetail } from '../../core/commands/items/browse';
+import type { ItemEdits } from '../../core/library/edits';
+import { tagsOf, type TagInput } from '../shared/TagEditor';
+
+export type FormValues = Required<
+  Pick<ItemEdits, 'title' | 'shopName' | 'address' | 'note' | 'genreId' | 'eventDate' | 'toVisit'>
+> & {
+  tagInput: TagInput;
+};
+
+/** Holds only what the user has changed, so that a fetch or the AI still fills in the other fields meanwhile. */
+export interface ItemForm {
+  values: FormValues;
+  /** What differs from the stored item. */
+  edits: ItemEdits;
+  unsaved: boolean;
+  change(values: Partial<FormValues>): void;
+  /** Call once `edits` have been stored. Anything typed since is kept. */
+  markSaved(): void;
+}
+
+interface Changes {
+  fields: Partial<Omit<FormValues, 'tagInput'>>;
+  /** Tags are kept as a difference, so that those the AI adds meanwhile are not lost. */
+  tags: { added: string[]; removed: string[]; typed: string };
+}
+
+const NONE: Changes = { fields: {}, tags: { added: [], removed: [], typed: '' } };
+
+const without = (names: string[], others: string[]): string[] => names.filter((name) => !others.includes(name));
+
+function differing<T extends object>(values: T, from: T): Partial<T> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([key, value]) => from[key as keyof T] !== value),
+  ) as Partial<T>;
+}
+
+export function useItemForm(item: ItemDetail): ItemForm {
+  const [changes, setChanges] = useState(NONE);
+  const { title, note, genreId, eventDate, toVisit } = item;
+  const stored = {
+    title,
+    note,
+    genreId,
+    eventDate,
+    toVisit,
+    shopName: item.shopName ?? '',
+    address: item.address ?? '',
+  };
+
+  const { added, removed, typed } = changes.tags;
+  const tagInput = { tags: [...without(item.tags, removed), ...without(added, item.tags)], typed };
+  const tags = tagsOf(tagInput);
+  const tagsDiffer = tags.length !== item.tags.length || without(tags, item.tags).length > 0;
+  const edits: ItemEdits = { ...differing(changes.fields, stored), ...(tagsDiffer && { tags }) };
+
+  return {
+    values: { ...stored, ...changes.fields, tagInput },
+    edits,
+    unsaved: Object.keys(edits).length > 0,
+    change: ({ tagInput: input, ...fields }) =>
+      setChanges((before) => ({
+        fields: { ...before.fields, ...fields },
+        tags: input
+          ? { added: without(input.tags, item.tags), removed: without(item.tags, input.tags), typed: input.typed }
+          : before.tags,
+      })),
+    markSaved: () =>
+      setChanges((now) => ({
+        fields: differing(now.fields, changes.fields),
+        tags: now.tags === changes.tags ? NONE.tags : now.tags,
+      })),
+  };
+}

@@ -1,0 +1,1 @@
+export const OrganizeSheet: (props: { ids: string[] | 'all'; onClose(): void }) => null = () => null;

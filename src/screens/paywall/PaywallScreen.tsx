@@ -1,0 +1,119 @@
+import Check from 'lucide-react-native/icons/check';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import type { Api } from '../../core/commands/app';
+import { LIMITS } from '../../core/model';
+import { useLanguage, useT } from '../../i18n';
+import { useApp } from '../../queries/app';
+import { outcomeOf, type Outcome } from '../../queries/outcome';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Notice } from '../../ui/Notice';
+import { Spinner } from '../../ui/Progress';
+import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/Toast';
+import { useGoBack, type ScreenProps } from '../routes';
+import { useBusyAct, useProblemText } from '../shared/act';
+import { JournalPicture } from '../shared/JournalPicture';
+import { Screen } from '../shared/Screen';
+import { PlanOptions } from './PlanOptions';
+import { useRestorePurchases } from './restore';
+
+const FEATURES = ['saves', 'ai', 'plans', 'toVisit', 'customGenres'] as const;
+
+type Offer = Outcome<Awaited<ReturnType<Api['loadSubscriptionPlans']>>>;
+
+function useOffer(): [offer: Offer | undefined, load: () => void] {
+  const { api } = useApp();
+  const language = useLanguage();
+  const [offer, setOffer] = useState<Offer>();
+  const load = useCallback(() => {
+    setOffer(undefined);
+    void outcomeOf(() => api.loadSubscriptionPlans(language)).then(setOffer);
+  }, [api, language]);
+  useEffect(load, [load]);
+  return [offer, load];
+}
+
+export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): ReactElement {
+  const t = useT();
+  const toast = useToast();
+  const goBack = useGoBack();
+  const problemText = useProblemText();
+  const [act, busy] = useBusyAct();
+  const restore = useRestorePurchases(act);
+  const [offer, load] = useOffer();
+  const [chosenId, setChosenId] = useState<string>();
+  const planId = chosenId ?? (offer?.ok ? offer.value.plans[0]?.id : undefined);
+  const reason = FEATURES.find((feature) => feature === route.params?.feature);
+  // The service may answer after the user has closed the Paywall.
+  const leave = (): void => void (navigation.isFocused() && goBack());
+
+  async function subscribe(id: string): Promise<void> {
+    const outcome = await act((api) => api.purchase(id));
+    if (!outcome.ok) return;
+    if (outcome.value !== 'cancelled') toast({ text: t(`access.paywall.${outcome.value}`) });
+    leave();
+  }
+
+  const footer = (
+    <>
+      <Button
+        kind="quiet"
+        label={t('access.paywall.restore')}
+        disabled={busy}
+        onPress={() => restore().then((restored) => restored && leave())}
+      />
+      <Button
+        kind="primary"
+        label={t('access.paywall.subscribe')}
+        disabled={!planId}
+        busy={busy}
+        onPress={() => planId && subscribe(planId)}
+      />
+    </>
+  );
+
+  return (
+    <Screen kind="modal" title={t('access.paywall.title')} footer={footer}>
+      <Stack gap="sm">
+        <JournalPicture height={120} />
+        <Text variant="title" centred>
+          {t('access.paywall.headline')}
+        </Text>
+        {reason && (
+          <Text tone="muted" centred>
+            {t(`access.paywall.reason.${reason}`, { limit: LIMITS.freeItems })}
+          </Text>
+        )}
+      </Stack>
+      <Stack gap="sm">
+        {FEATURES.map((feature) => (
+          <Inline key={feature} gap="md">
+            <Icon shape={Check} tone="success" />
+            <Stack fill>
+              <Text>{t(`access.paywall.feature.${feature}`)}</Text>
+            </Stack>
+          </Inline>
+        ))}
+      </Stack>
+      {!offer && <Spinner large label={t('common.loading')} />}
+      {offer?.ok === false && (
+        <Notice icon={CircleAlert} kind="danger" title={problemText(offer.problem)}>
+          <Button label={t('common.retry')} onPress={load} />
+        </Notice>
+      )}
+      {offer?.ok && (
+        <Stack gap="sm">
+          <PlanOptions plans={offer.value.plans} chosenId={planId} onChoose={setChosenId} />
+          {!offer.value.takesMoney && (
+            <Text variant="caption" tone="muted" centred>
+              {t('access.paywall.noMoney')}
+            </Text>
+          )}
+        </Stack>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,1 @@
+export const AddToPlanRow: (props: { itemId: string }) => null = () => null;

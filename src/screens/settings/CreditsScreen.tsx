@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { DATA_CREDITS } from '../../core/places/gazetteer/credits';
+import { useT } from '../../i18n';
+import { Group, Row } from '../../ui/Group';
+import { Text } from '../../ui/Text';
+import { useOpenLink } from '../shared/outside';
+import { Screen } from '../shared/Screen';
+
+const MAP_CREDITS = [
+  { name: 'Natural Earth', licence: 'Public domain', url: 'https://www.naturalearthdata.com' },
+  {
+    name: 'OpenFreeMap, © OpenMapTiles, © OpenStreetMap contributors',
+    licence: 'ODbL',
+    url: 'https://openfreemap.org',
+  },
+];
+
+export function CreditsScreen(): ReactElement {
+  const t = useT();
+  const openLink = useOpenLink();
+  return (
+    <Screen title={t('legal.credits.title')}>
+      <Text tone="muted">{t('legal.credits.text')}</Text>
+      <Group>
+        {[...DATA_CREDITS, ...MAP_CREDITS].map(({ name, licence, url }) => (
+          <Row key={name} title={name} detail={licence} onPress={() => openLink(url)} />
+        ))}
+      </Group>
+    </Screen>
+  );
+}

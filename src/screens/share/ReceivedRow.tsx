@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import type { LinkProgress } from '../../core/commands/saving/receipt';
+import type { Card } from '../../core/library/cards';
+import { hostOf } from '../../core/links/url';
+import { useT } from '../../i18n';
+import { useOnline } from '../../queries/app';
+import { Button } from '../../ui/Button';
+import { Spinner } from '../../ui/Progress';
+import { Stack } from '../../ui/Stack';
+import { FindingsOffer } from '../organize/FindingsOffer';
+import { ItemRow } from '../shared/ItemRow';
+
+export function ReceivedRow({
+  link: { url, state, cards },
+  onOpen,
+}: {
+  link: LinkProgress;
+  onOpen(id: string): void;
+}): ReactElement {
+  const t = useT();
+  const online = useOnline();
+  if (state === 'waiting')
+    return <ItemRow card={{ url, title: hostOf(url), localThumbPath: null }} detail={t('share.waiting')} />;
+
+  function statusOf({ fetchStatus }: Card): string | null {
+    if (state === 'duplicate') return t('share.duplicate');
+    if (fetchStatus === 'pending') return t(online ? 'share.reading' : 'share.offline');
+    return fetchStatus === 'failed' ? t('common.card.failed') : null;
+  }
+
+  const action = state === 'saved' ? 'edit' : 'open';
+  return (
+    <>
+      {cards.map((card) => (
+        <Stack key={card.id} gap="none">
+          <ItemRow
+            card={card}
+            detail={[hostOf(url), statusOf(card)].filter(Boolean).join(' · ')}
+            trailing={
+              <>
+                {card.fetchStatus === 'pending' && online && <Spinner label={t('share.reading')} />}
+                <Button
+                  label={t(`common.${action}`)}
+                  fullLabel={t(`share.${action}Named`, { title: card.title })}
+                  onPress={() => onOpen(card.id)}
+                />
+              </>
+            }
+          />
+          {card.findings ? <FindingsOffer card={card} /> : null}
+        </Stack>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import type { Receipt } from '../../core/commands/saving/save';
+import type { Share } from '../../core/ports';
+import { useApp } from '../../queries/app';
+import { outcomeOf, type Problem } from '../../queries/outcome';
+
+/** What has arrived since the Share receiver was last closed. */
+interface Arrived {
+  /** Shares that wait for the user's word, or whose saving failed. They are still in the hand-over. */
+  unsaved: Share[];
+  problem: Problem | null;
+  receipts: Receipt[];
+  /** Whether another app is waiting to be returned to. */
+  shared: boolean;
+}
+
+interface Arrivals extends Arrived {
+  saveUnsaved(): Promise<void>;
+  /** Shows a batch that was saved in the app. `continues` is the receipt whose overflow it came from. */
+  show(receipt: Receipt, continues?: Receipt): void;
+  clear(): void;
+}
+
+const NOTHING: Arrived = { unsaved: [], problem: null, receipts: [], shared: false };
+
+const ArrivalsContext = createContext<Arrivals | null>(null);
+
+export function useArrivals(): Arrivals {
+  const arrivals = useContext(ArrivalsContext);
+  if (!arrivals) throw new Error('There is no ArrivalsProvider above this component.');
+  return arrivals;
+}
+
+/** Takes in shares whichever screen is showing, and calls `onArrive` when there is something for the receiver. */
+export function ArrivalsProvider({ onArrive, children }: { onArrive(): void; children: ReactNode }): ReactElement {
+  const { api, shares, foreground } = useApp();
+  const [arrived, setArrived] = useState(NOTHING);
+
+  const receive = useCallback(
+    async (mayAsk: boolean) => {
+      const receipts: Receipt[] = [];
+      const unsaved: Share[] = [];
+      const outcome = await outcomeOf(async () => {
+        unsaved.push(...(await shares.list()));
+        for (const share of mayAsk ? [] : [...unsaved]) {
+          const receipt = await api.saveShare(share);
+          unsaved.shift();
+          if (receipt) receipts.push(receipt);
+        }
+      });
+      const problem = outcome.ok ? null : outcome.problem;
+      const news = receipts.length > 0 || unsaved.length > 0;
+      setArrived((before) => ({
+        unsaved,
+        problem,
+        receipts: [...before.receipts, ...receipts],
+        shared: before.shared || news,
+      }));
+      if (news) onArrive();
+    },
+    [api, shares, onArrive],
+  );
+
+  useEffect(() => {
+    // One at a time, so that a slow look cannot bring back a share that a later one has saved.
+    let turn = Promise.resolve();
+    const look = (): void => void (turn = turn.then(() => receive(shares.needsConsent)));
+    const subscriptions = [shares.subscribe(look), foreground.subscribe(() => foreground.get() && look())];
+    look();
+    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  }, [shares, foreground, receive]);
+
+  const arrivals = useMemo<Arrivals>(
+    () => ({
+      ...arrived,
+      saveUnsaved: () => receive(false),
+      show(receipt, continues) {
+        const settled = (earlier: Receipt): Receipt => (earlier === continues ? { ...earlier, overflow: [] } : earlier);
+        setArrived((before) => ({ ...before, receipts: [...before.receipts.map(settled), receipt] }));
+        onArrive();
+      },
+      clear() {
+        // Closing an offer declines it. A share that failed to save stays, and is tried again.
+        if (!arrived.problem) for (const { id } of arrived.unsaved) void outcomeOf(() => shares.remove(id));
+        setArrived(NOTHING);
+      },
+    }),
+    [arrived, receive, onArrive, shares],
+  );
+  return <ArrivalsContext value={arrivals}>{children}</ArrivalsContext>;
+}

@@ -1,0 +1,99 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Card } from '../../core/library/cards';
+import type { ItemFilter } from '../../core/library/filter';
+import { useCards } from '../../queries/read';
+import { space } from '../../ui/theme';
+import { FindingsOffer } from '../organize/FindingsOffer';
+import { useNavigator } from '../routes';
+import { useGenres } from './genres';
+import { ItemCard } from './ItemCard';
+
+export interface Selection {
+  /** Null unless the list is selecting. */
+  ids: ReadonlySet<string> | null;
+  /** Starts selecting, if need be. */
+  toggle(id: string): void;
+}
+
+interface Props {
+  filter: ItemFilter;
+  selection?: Selection;
+  /** Scrolls with the cards, from edge to edge. */
+  header?: ReactElement;
+  empty: ReactElement;
+}
+
+const GUTTER = 6;
+const MARGIN = space.lg - GUTTER;
+const NARROWEST_CARD = 145;
+const USUAL_CARD = 230;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The last row scrolls clear of a floating button.
+  content: { paddingHorizontal: MARGIN, paddingBottom: 88 },
+  header: { marginHorizontal: -MARGIN, marginBottom: space.sm },
+  cell: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
+});
+
+const keyOf = (card: Card): string => card.id;
+/** A new card at the top is to be seen, not scrolled past. */
+const KEEP_POSITION = { disabled: true };
+
+/** The items that match a filter, as photo cards that open their Detail. */
+export function CardGrid({ filter, selection, header, empty }: Props): ReactElement {
+  const navigation = useNavigator();
+  const genres = useGenres();
+  const { cards, loadMore } = useCards(filter);
+  const list = useRef<FlashListRef<Card>>(null);
+  const window = useWindowDimensions();
+  const [width, setWidth] = useState(window.width);
+  const fitting = (card: number): number =>
+    Math.floor((width - 2 * MARGIN) / (card * Math.max(1, window.fontScale * 0.85)));
+  const columns = Math.max(1, Math.min(2, fitting(NARROWEST_CARD)), fitting(USUAL_CARD));
+
+  const filterKey = JSON.stringify(filter);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
+
+  const open = useCallback((id: string) => navigation.navigate('Item', { id }), [navigation]);
+  const { ids, toggle } = selection ?? {};
+  const renderItem = useCallback<ListRenderItem<Card>>(
+    ({ item }) => (
+      <View style={styles.cell}>
+        <ItemCard
+          card={item}
+          genre={genres.get(item.genreId)}
+          selected={ids?.has(item.id)}
+          onPress={ids && toggle ? toggle : open}
+          onLongPress={toggle}
+        />
+        {item.findings && !ids ? <FindingsOffer card={item} /> : null}
+      </View>
+    ),
+    [genres, ids, open, toggle],
+  );
+
+  return (
+    // A hidden tab measures 0 in a browser.
+    <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
+      <FlashList
+        ref={list}
+        data={cards}
+        numColumns={columns}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        onEndReached={loadMore}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={KEEP_POSITION}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
+        ListEmptyComponent={cards ? empty : null}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+}

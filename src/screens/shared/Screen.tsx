@@ -1,0 +1,96 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../i18n';
+import { FormScroll, OnKeyboard } from '../../ui/device/Keyboard';
+import { IconButton } from '../../ui/IconButton';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { COLUMN, space, themed } from '../../ui/theme';
+import { useGoBack } from '../routes';
+
+interface Props {
+  title: string;
+  /** A tab has a large title and no way back. A modal closes with a cross. */
+  kind?: 'tab' | 'page' | 'modal';
+  /** In place of going back. */
+  onBack?(): void;
+  /** Buttons at the end of the header. */
+  actions?: ReactNode;
+  /** Buttons that stay at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** The content is a column that scrolls. Set to false where it fills the screen and scrolls itself, as a list does. */
+  scrolls?: boolean;
+  children?: ReactNode;
+}
+
+const useStyles = themed((colours) => ({
+  screen: { flex: 1, backgroundColor: colours.paper },
+  header: { minHeight: 56, paddingHorizontal: space.sm },
+  title: { flex: 1, paddingHorizontal: space.sm },
+  body: { flex: 1, minHeight: 0 },
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
+  footer: { borderTopWidth: 1, borderColor: colours.hairline, backgroundColor: colours.paper },
+  footerButtons: { justifyContent: 'flex-end', padding: space.md, paddingHorizontal: space.lg },
+}));
+
+/** The frame of every screen: safe areas, the header and the footer. */
+export function Screen({
+  title,
+  kind = 'page',
+  onBack,
+  actions,
+  footer,
+  scrolls = true,
+  children,
+}: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const goBack = useGoBack();
+  const insets = useSafeAreaInsets();
+  // The tab bar keeps a tab clear of the home bar.
+  const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
+
+  return (
+    <View
+      role="main"
+      style={[
+        styles.screen,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom },
+      ]}
+    >
+      <Inline gap="none" style={[styles.header, scrolls && styles.column]}>
+        {kind === 'page' && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? goBack} />}
+        {kind === 'modal' && <IconButton icon={X} label={t('common.close')} onPress={onBack ?? goBack} />}
+        <Text
+          variant={kind === 'tab' ? 'display' : 'title'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.4}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {actions}
+      </Inline>
+      {scrolls ? (
+        <FormScroll style={styles.body} contentContainerStyle={[styles.column, styles.content]}>
+          {children}
+        </FormScroll>
+      ) : (
+        <View style={styles.body}>{children}</View>
+      )}
+      {footer ? (
+        <OnKeyboard style={styles.footer}>
+          <Inline wrap style={[styles.column, styles.footerButtons]}>
+            {footer}
+          </Inline>
+        </OnKeyboard>
+      ) : null}
+    </View>
+  );
+}

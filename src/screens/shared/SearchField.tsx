@@ -1,0 +1,37 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useT } from '../../i18n';
+import { Field } from '../../ui/Field';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({ label, value, onChange, autoFocus }: Props): ReactElement {
+  const t = useT();
+  return (
+    <Field
+      label={label}
+      labelHidden
+      placeholder={label}
+      role="searchbox"
+      round
+      value={value}
+      onChangeText={onChange}
+      autoFocus={autoFocus}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon shape={Search} size={18} tone="muted" />}
+      trailing={
+        value ? <IconButton icon={X} tone="muted" label={t('common.clearSearch')} onPress={() => onChange('')} /> : null
+      }
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import X from 'lucide-react-native/icons/x';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useT } from '../../i18n';
+import { VisibleContext } from '../../queries/read';
+import { AboveKeyboard } from '../../ui/device/Keyboard';
+import { IconButton } from '../../ui/IconButton';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space, themed, useIsWide } from '../../ui/theme';
+import { ToastHost } from '../../ui/Toast';
+
+interface Props {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  /** Set to false for a list, which then fills a tall sheet and scrolls itself. */
+  scrolls?: boolean;
+  children: ReactNode;
+}
+
+const useStyles = themed((colours) => ({
+  scrim: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colours.scrim },
+  centred: { justifyContent: 'center' },
+  sheet: {
+    width: '100%',
+    maxWidth: 560,
+    maxHeight: '90%',
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colours.paper,
+  },
+  floating: { borderRadius: radius.lg },
+  tall: { flex: 1 },
+  header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
+  scroll: { flexGrow: 0, flexShrink: 1 },
+  content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
+  footer: { justifyContent: 'flex-end', padding: space.lg, paddingTop: space.sm },
+}));
+
+/**
+ * A task on top of a screen; render it to show it. It steps aside while another screen, such as the Paywall, covers
+ * its own, so keep what is typed into it in the component that renders it.
+ */
+export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactElement | null {
+  const t = useT();
+  const styles = useStyles();
+  const wide = useIsWide();
+  const { bottom } = useSafeAreaInsets();
+  if (!useContext(VisibleContext)) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <View style={[styles.sheet, wide && styles.floating, !scrolls && styles.tall, { paddingBottom: bottom }]}>
+          <Inline style={styles.header}>
+            <Text variant="title" role="heading" aria-level={2} style={styles.tall}>
+              {title}
+            </Text>
+            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+          </Inline>
+          {scrolls ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.scroll}
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.tall}>{children}</View>
+          )}
+          {footer ? (
+            <Inline wrap style={styles.footer}>
+              {footer}
+            </Inline>
+          ) : null}
+        </View>
+      </AboveKeyboard>
+      <ToastHost atTop />
+    </Modal>
+  );
+}

@@ -1,0 +1,85 @@
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { LIMITS } from '../../core/model';
+import { fold } from '../../core/text/fold';
+import { tagName } from '../../core/text/tidy';
+import { useT } from '../../i18n';
+import { useRead } from '../../queries/read';
+import { Chip, ChipWrap } from '../../ui/Chip';
+import { Field } from '../../ui/Field';
+import { IconButton } from '../../ui/IconButton';
+import { Stack } from '../../ui/Stack';
+
+/** The tags so far, and what is being typed, which counts as tags too when the form is saved. */
+export interface TagInput {
+  tags: string[];
+  typed: string;
+}
+
+const SUGGESTED = 6;
+
+/** Typed tags may be apart by commas, or by the # that starts each. */
+export function tagsOf({ tags, typed }: TagInput): string[] {
+  const all = [
+    ...tags,
+    ...typed
+      .split(/[,，、\n]|(?:^|\s)[#＃]/)
+      .map(tagName)
+      .filter(Boolean),
+  ];
+  return all.filter((name, i) => all.findIndex((other) => fold(other) === fold(name)) === i);
+}
+
+export function TagEditor({ value, onChange }: { value: TagInput; onChange(value: TagInput): void }): ReactElement {
+  const t = useT();
+  const { tags, typed } = value;
+  const sought = fold(tagName(typed));
+  const suggestions = (useRead('listTags') ?? [])
+    .filter(({ name }) => !tags.includes(name) && fold(name).includes(sought))
+    .slice(0, SUGGESTED);
+  const tooLong = tagsOf(value).some((name) => name.length > LIMITS.tagName);
+  const commit = (): void => void (tooLong || onChange({ tags: tagsOf(value), typed: '' }));
+
+  return (
+    <Stack gap="xs">
+      <ChipWrap>
+        {tags.map((name) => (
+          <Chip
+            key={name}
+            label={`#${name}`}
+            trailingIcon={X}
+            fullLabel={t('item.removeTag', { name })}
+            onPress={() => onChange({ tags: tags.filter((tag) => tag !== name), typed })}
+          />
+        ))}
+      </ChipWrap>
+      <Field
+        label={t('item.addTag')}
+        labelHidden
+        placeholder={t('item.addTag')}
+        value={typed}
+        onChangeText={(text) => onChange({ tags, typed: text })}
+        onSubmitEditing={commit}
+        submitBehavior="submit"
+        autoCapitalize="none"
+        enterKeyHint="done"
+        error={tooLong ? t('common.problem.tooLong', { limit: LIMITS.tagName }) : null}
+        trailing={typed ? <IconButton icon={Plus} tone="accent" label={t('common.add')} onPress={commit} /> : null}
+      />
+      {typed || tags.length === 0 ? (
+        <ChipWrap>
+          {suggestions.map(({ id, name }) => (
+            <Chip
+              key={id}
+              label={name}
+              icon={Plus}
+              fullLabel={t('item.useTag', { name })}
+              onPress={() => onChange({ tags: [...tags, name], typed: '' })}
+            />
+          ))}
+        </ChipWrap>
+      ) : null}
+    </Stack>
+  );
+}

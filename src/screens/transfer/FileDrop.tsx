@@ -1,0 +1,1 @@
+export const FileDrop: (props: { onDrop(): void }) => null = () => null;

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Icon, type IconShape } from './Icon';
+import { Text } from './Text';
+import { radius, space, themed, TOUCH } from './theme';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  /** Makes it a toggle. Left out, the chip is a plain button. */
+  selected?: boolean;
+  icon?: IconShape;
+  /** In place of the icon. */
+  leading?: ReactNode;
+  trailingIcon?: IconShape;
+  fullLabel?: string;
+}
+
+const useStyles = themed((colours) => ({
+  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  pill: {
+    minHeight: 36,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    backgroundColor: colours.sunken,
+  },
+  selected: { backgroundColor: colours.inverse },
+  withLeading: { paddingLeft: 7 },
+  label: { flexShrink: 1 },
+}));
+
+export function Chip({ label, onPress, selected, icon, leading, trailingIcon, fullLabel }: Props): ReactElement {
+  const styles = useStyles();
+  const tone = selected ? 'onInverse' : 'ink';
+  return (
+    <Touchable
+      role={selected === undefined ? 'button' : 'checkbox'}
+      aria-checked={selected}
+      aria-label={fullLabel ?? label}
+      onPress={() => onPress()}
+      style={styles.target}
+    >
+      <View style={[styles.pill, selected && styles.selected, leading ? styles.withLeading : null]}>
+        {leading ?? (icon && <Icon shape={icon} size={16} tone={tone} />)}
+        <Text variant="label" tone={tone} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+        {trailingIcon && <Icon shape={trailingIcon} size={15} tone={selected ? tone : 'muted'} />}
+      </View>
+    </Touchable>
+  );
+}
+
+const layout = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  stripContent: { gap: space.sm, paddingHorizontal: space.lg },
+  wrap: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+});
+
+/** One line of chips that scrolls sideways from edge to edge of the screen. */
+export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={layout.strip}
+      contentContainerStyle={layout.stripContent}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+export function ChipWrap({ children }: { children: ReactNode }): ReactElement {
+  return <View style={layout.wrap}>{children}</View>;
+}

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Text } from './Text';
+import { radius, useColours } from './theme';
+
+interface Props {
+  /** Null shows the site's initial; undefined, while the picture is on its way, only the tint. */
+  uri: string | null | undefined;
+  site: string;
+  small?: boolean;
+  style?: StyleProp<ViewStyle>;
+  /** Badges, laid over it. */
+  children?: ReactNode;
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.md, overflow: 'hidden' },
+  small: { borderRadius: radius.sm },
+  initial: { fontSize: 48, lineHeight: 64 },
+});
+
+export function Photo({ uri, site, small, style, children }: Props): ReactElement {
+  const { tints } = useColours();
+  const tint = tints[[...site].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % tints.length];
+  return (
+    <View style={[styles.frame, small && styles.small, { backgroundColor: tint }, style]}>
+      {uri ? (
+        <Image key={uri} source={{ uri }} alt="" aria-hidden resizeMode="cover" style={StyleSheet.absoluteFill} />
+      ) : null}
+      {uri === null && (
+        <Text variant="title" tone="muted" aria-hidden allowFontScaling={false} style={!small && styles.initial}>
+          {site.charAt(0).toUpperCase()}
+        </Text>
+      )}
+      {children}
+    </View>
+  );
+}

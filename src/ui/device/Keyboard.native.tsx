@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import type { ScrollViewProps, ViewProps } from 'react-native';
+import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+export { KeyboardProvider } from 'react-native-keyboard-controller';
+
+/** Room for the bar of buttons that rides on the keyboard. */
+const FOOTER_HEIGHT = 88;
+
+/** Scrolls the focused field into view above the keyboard. */
+export function FormScroll(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView bottomOffset={FOOTER_HEIGHT} keyboardShouldPersistTaps="handled" {...props} />;
+}
+
+/** Shrinks by the keyboard's height. */
+export function AboveKeyboard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={style}>
+      {children}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Rides on top of the keyboard. */
+export function OnKeyboard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
+  return <KeyboardStickyView style={style}>{children}</KeyboardStickyView>;
+}
