@@ -1,0 +1,28 @@
+import { mapLinkTo } from '../links/map/write';
+import type { Day, Instant, Pin } from '../model';
+
+/** One saved link or place, as it travels in a file. */
+export interface Entry {
+  /** '' where the file gives none. */
+  title: string;
+  /** Always http(s). */
+  url?: string;
+  note: string;
+  description: string;
+  tags: string[];
+  /** The names of the lists or folders that it is in. */
+  lists: string[];
+  shopName?: string;
+  address?: string;
+  pin?: Pin;
+  savedAt?: Instant;
+  imageUrl?: string;
+  genre?: string;
+  eventDate?: Day;
+  toVisit?: boolean;
+}
+
+/** The entry's own link, or else a map link to its point or address. */
+export function linkOf({ url, title, shopName, address, pin }: Partial<Entry>): string {
+  return url ?? mapLinkTo({ name: shopName ?? (title === address ? undefined : title), address, pin });
+}

@@ -1,0 +1,15 @@
+import { Refusal, type ImportFile } from './reading';
+
+export const fileOfBytes = (name: string, bytes: Uint8Array): ImportFile => ({
+  name,
+  size: bytes.length,
+  read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
+});
+
+/** Exactly the bytes asked for. */
+export async function readBytes(file: ImportFile, offset: number, length: number): Promise<Uint8Array> {
+  if (offset < 0 || length < 0 || offset + length > file.size) throw new Refusal({ problem: 'damaged' });
+  const bytes = await file.read(offset, length).catch(() => null);
+  if (bytes?.length !== length) throw new Refusal({ problem: 'unreadable' });
+  return bytes;
+}

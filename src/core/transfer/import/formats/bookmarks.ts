@@ -1,0 +1,81 @@
+import { Parser } from 'htmlparser2';
+import { WRAPPER_MARK } from '../../own-files';
+import type { Intake } from '../intake';
+import { refuseIfTooDeep } from '../reading';
+import { cellOf, readRow } from '../row';
+import { MARKUP_STEP } from './xml';
+
+/** Where browsers put a bookmark that the user did not file. */
+const BUILT_IN_FOLDER =
+  /^((other|mobile|unsorted) (bookmarks|favou?rites)|bookmarks( menu| bar)?|favou?rites( bar)?|unlabeled|unsorted|(その他の|モバイルの)?ブックマーク ?(メニュー|バー)?|お気に入り)$/i;
+const OWN_FIELD = 'data-';
+
+interface Tag {
+  attributes: Record<string, string>;
+  text: string;
+}
+
+function listOf({ attributes, text }: Tag): string {
+  const isBuiltIn = 'personal_toolbar_folder' in attributes || 'unfiled_bookmarks_folder' in attributes;
+  return isBuiltIn || attributes.id === WRAPPER_MARK || BUILT_IN_FOLDER.test(text.trim()) ? '' : text;
+}
+
+function addBookmark({ attributes, text }: Tag, note: string, folders: string[], intake: Intake): void {
+  const { draft } = readRow([
+    cellOf('tags', attributes.tags ?? ''),
+    cellOf('created', attributes.add_date ?? attributes.time_added ?? ''),
+    ...Object.keys(attributes)
+      .filter((name) => name.startsWith(OWN_FIELD))
+      .map((name) => cellOf(name.slice(OWN_FIELD.length), attributes[name] ?? '')),
+  ]);
+  intake.add({ ...draft, title: text, url: attributes.href, note, lists: [...folders, ...(draft.lists ?? [])] });
+}
+
+/** Netscape's format, and Pocket's list. Few tags are ever closed, so this follows the tags that open. */
+export async function readBookmarks(html: string, intake: Intake): Promise<'bookmarks' | 'pocket'> {
+  const folders: string[] = [];
+  let isPocket = false;
+  let heading: Tag | undefined;
+  let link: Tag | undefined;
+  let note: Tag | undefined;
+  /** Where text goes. */
+  let open: Tag | undefined;
+
+  function endBookmark(): void {
+    if (link) addBookmark(link, note?.text ?? '', folders, intake);
+    link = note = open = undefined;
+  }
+
+  const parser = new Parser({
+    onopentag(name, attributes) {
+      if (name === 'dt' || name === 'li' || name === 'hr') endBookmark();
+      else if (name === 'dd' && link) open = note = { attributes, text: '' };
+      else if (name === 'br' && note) note.text += '\n';
+      else if (name === 'h3') {
+        endBookmark();
+        open = heading = { attributes, text: '' };
+      } else if (name === 'a' && !note && 'href' in attributes) {
+        endBookmark();
+        open = link = { attributes, text: '' };
+        isPocket ||= 'time_added' in attributes;
+      } else if (name === 'dl') {
+        endBookmark();
+        refuseIfTooDeep(folders.push(heading ? listOf(heading) : ''));
+        heading = undefined;
+      }
+    },
+    ontext(text) {
+      if (open) open.text += text;
+    },
+    onclosetag(name) {
+      if (name === 'h3' || (name === 'a' && !note)) open = undefined;
+      if (name !== 'dl') return;
+      endBookmark();
+      folders.pop();
+    },
+    onend: endBookmark,
+  });
+  await intake.pace.inSteps(html.length, MARKUP_STEP, (start, end) => parser.write(html.slice(start, end)));
+  parser.end();
+  return isPocket ? 'pocket' : 'bookmarks';
+}

@@ -1,0 +1,31 @@
+import { isWebLink } from '../../../links/url';
+import type { Intake } from '../intake';
+import { cellOf, readRow } from '../row';
+import { childOf, leavesOf, readXml, textOf, type XmlElement } from './xml';
+
+function addWaypoint(waypoint: XmlElement, intake: Intake): void {
+  const name = textOf(waypoint, 'name');
+  const links = waypoint.children.filter((child) => child.name === 'link' || child.name === 'url');
+  const comment = textOf(waypoint, 'cmt');
+  const { draft } = readRow([
+    cellOf('title', name),
+    cellOf('latitude', waypoint.attributes.lat ?? ''),
+    cellOf('longitude', waypoint.attributes.lon ?? ''),
+    cellOf('url', links.map((link) => link.attributes.href ?? link.text.trim()).find(isWebLink) ?? ''),
+    cellOf('note', textOf(waypoint, 'desc')),
+    cellOf('note', comment === name ? '' : comment),
+    cellOf('list', textOf(waypoint, 'type')),
+    cellOf('time', textOf(waypoint, 'time')),
+    ...leavesOf(childOf(waypoint, 'extensions')),
+  ]);
+  intake.add(draft);
+}
+
+export async function readGpx(text: string, intake: Intake): Promise<'gpx'> {
+  const root = await readXml(text, intake.pace);
+  await intake.pace.each(root.children, (child) => {
+    if (child.name === 'wpt') addWaypoint(child, intake);
+    if (child.name === 'rte' || child.name === 'trk') intake.skip('not-a-point', textOf(child, 'name'));
+  });
+  return 'gpx';
+}

@@ -1,0 +1,31 @@
+import { extractLinks } from '../../../links/extract';
+import { unguardFormula } from '../../own-files';
+import type { Intake } from '../intake';
+
+const BARE_LINK = /^(?:www\.[a-z\d.-]+|(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?=\/))\S*$/i;
+const BULLET = /^(?:[-*•・]|\d{1,4}[.)])\s+/;
+const EDGE = /[\s"<>[\]|,;:：\-–—]/;
+
+/** What a line says beside its one link, without a bullet, Markdown's brackets or a separator. */
+function titleBeside(link: string, line: string): string {
+  const rest = line.replace(`(${link})`, ' ').replace(link, ' ').trim().replace(BULLET, '');
+  let [start, end] = [0, rest.length];
+  while (start < end && EDGE.test(rest.charAt(start))) start++;
+  while (end > start && EDGE.test(rest.charAt(end - 1))) end--;
+  const title = unguardFormula(rest.slice(start, end));
+  return /\p{L}/u.test(title) ? title : '';
+}
+
+/** Any text with links in it. Null if there are none. */
+export async function readLinkList(text: string, intake: Intake): Promise<'links' | null> {
+  if (!/https?:\/\/|^www\./im.test(text)) return null;
+  await intake.pace.each(text.matchAll(/\S.*/g), ([written]) => {
+    const line = written.trim();
+    if (BARE_LINK.test(line)) return intake.add({ url: `https://${line}` });
+    const links = extractLinks(line);
+    if (links.length === 0) intake.skip('no-link-or-place', line);
+    for (const url of links)
+      intake.add({ url, title: links.length === 1 && url !== line ? titleBeside(url, line) : '' });
+  });
+  return 'links';
+}

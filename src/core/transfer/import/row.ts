@@ -1,0 +1,136 @@
+import { extractLinks } from '../../links/extract';
+import { parseCoordinates, pointOf } from '../../links/map/coordinates';
+import { readMapLink } from '../../links/map/read';
+import { PRECISIONS, type Point } from '../../model';
+import { splitNames } from '../own-files';
+import { headingOf, type Column, type Heading } from './columns';
+import { readDay, readInstant, type DateOrder } from './dates';
+import type { Draft } from './draft';
+
+export interface Cell {
+  heading: Heading;
+  value: string;
+  /** Of the dates in the cell's column. */
+  order?: DateOrder;
+}
+
+const YES = /^(yes|y|true|1|x|wahr|vrai|はい|[○◯〇✓✔])$/i;
+const NO = /^(no|n|false|0|falsch|faux|いいえ|×)$/i;
+const WHOLE_LINK = /^https?:\/\/\S+$/i;
+const BARE_HOST = /^(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?:[/?#]\S*)?$/i;
+const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
+const DECIMAL = /^[+-]?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
+/** Raindrop's name for being in no folder. */
+const NO_FOLDER = 'Unsorted';
+
+export const cellOf = (label: string, value: string): Cell => ({ heading: headingOf(label), value: value.trim() });
+
+export function linkIn(value: string): string | undefined {
+  if (WHOLE_LINK.test(value)) return value;
+  return BARE_HOST.test(value) ? `https://${value}` : extractLinks(value)[0];
+}
+
+const decimal = (value: string): string => value.normalize('NFKC').replace(',', '.').replace('−', '-').trim();
+
+/** From a latitude and a longitude that are written apart. */
+export function pointIn(lat: string, lng: string): Point | undefined {
+  const [north, east] = DECIMAL.test(lat) && DECIMAL.test(lng) ? [lat, lng] : [decimal(lat), decimal(lng)];
+  const isDecimal = DECIMAL.test(north) && DECIMAL.test(east);
+  return (isDecimal ? pointOf(Number(north), Number(east)) : parseCoordinates(`${north}, ${east}`)) ?? undefined;
+}
+
+function pairIn(value: string): Point | undefined {
+  const [, lng, lat] = WKT_POINT.exec(value) ?? [];
+  return lat && lng ? pointIn(lat, lng) : (parseCoordinates(value) ?? undefined);
+}
+
+/** Hands out a row's cells by column, and knows which were never used. */
+class Cells {
+  readonly unused: Set<Cell>;
+  private readonly byColumn = new Map<Column | undefined, Cell[]>();
+
+  constructor(cells: Cell[]) {
+    this.unused = new Set(cells.filter((cell) => cell.value !== '' && cell.heading.column !== 'ignored'));
+    for (const cell of this.unused) {
+      const column = this.byColumn.get(cell.heading.column);
+      if (column) column.push(cell);
+      else this.byColumn.set(cell.heading.column, [cell]);
+    }
+    for (const column of this.byColumn.values()) {
+      if (column.length > 1) column.sort((a, b) => a.heading.rank - b.heading.rank);
+    }
+  }
+
+  peek(column: Column): string[] {
+    return this.byColumn.get(column)?.map((cell) => cell.value) ?? [];
+  }
+
+  /** The first value in the column that `read` understands. */
+  take<T>(column: Column, read: (value: string, order?: DateOrder) => T | undefined): T | undefined {
+    for (const cell of this.byColumn.get(column) ?? []) {
+      const value = this.unused.has(cell) ? read(cell.value, cell.order) : undefined;
+      if (value === undefined) continue;
+      for (const other of this.byColumn.get(column) ?? []) if (other.value === cell.value) this.unused.delete(other);
+      return value;
+    }
+    return undefined;
+  }
+
+  /** In the row's order. */
+  takeAll(...columns: Column[]): string[] {
+    if (!columns.some((column) => this.byColumn.has(column))) return [];
+    const cells = [...this.unused].filter(({ heading }) => heading.column && columns.includes(heading.column));
+    for (const cell of cells) this.unused.delete(cell);
+    return [...new Set(cells.map((cell) => cell.value))];
+  }
+}
+
+const asIs = (value: string): string => value;
+const tagsIn = (value: string): string[] => (/^[#＃]/.test(value) ? value.split(/[\s,、]*[#＃]/) : splitNames(value));
+
+function takePoint(cells: Cells): Point | undefined {
+  const [lat, lng] = [cells.peek('lat')[0], cells.peek('lng')[0]];
+  const point = lat && lng ? pointIn(lat, lng) : undefined;
+  if (point) cells.takeAll('lat', 'lng');
+  return point ?? cells.take('coordinates', pairIn) ?? cells.take('location', pairIn);
+}
+
+function takeAddress(cells: Cells): string | undefined {
+  if (cells.peek('address').length + cells.peek('city').length === 0) return cells.take('location', asIs);
+  const whole = cells.peek('address')[0] ?? '';
+  const parts = cells.takeAll('address', 'city', 'region');
+  return parts.filter((part) => part === whole || !whole.includes(part)).join(', ');
+}
+
+/** What a row of labelled values says, and the cells that have no place in an entry. */
+export function readRow(row: Cell[]): { draft: Draft; unused: Cell[] } {
+  const cells = new Cells(row);
+  const links = cells.peek('url');
+  const url = cells.take('url', linkIn) ?? cells.take('location', linkIn) ?? cells.take('address', linkIn);
+  const point = takePoint(cells);
+  const precision = cells.take('precision', (value) => PRECISIONS.find((known) => known === value.toLowerCase()));
+  // Beside its website, a place can have a map link in a column of its own.
+  const mapLinks = point ? [] : links.filter((link) => link !== url);
+  const draft: Draft = {
+    title: cells.take('title', asIs),
+    shopName: cells.take('shopName', asIs),
+    url: url ?? links[0],
+    pin: point ? { ...point, precision: precision ?? 'exact' } : mapLinks.map(readMapLink).find((at) => at?.pin)?.pin,
+    badCoordinates:
+      !point && cells.peek('lat').length + cells.peek('lng').length + cells.peek('coordinates').length > 0,
+    address: takeAddress(cells),
+    note: cells.takeAll('note').join('\n\n'),
+    description: cells.takeAll('description').join('\n\n'),
+    tags: cells.takeAll('tags').flatMap(tagsIn),
+    lists: [
+      ...cells.takeAll('lists').flatMap(splitNames),
+      ...cells.takeAll('folder').flatMap((path) => (path === NO_FOLDER ? [] : path.split('/'))),
+    ],
+    genre: cells.take('genre', asIs),
+    savedAt: cells.take('savedAt', readInstant),
+    eventDate: cells.take('eventDate', readDay),
+    toVisit: cells.take('toVisit', (value) => (YES.test(value) ? true : NO.test(value) ? false : undefined)),
+    imageUrl: cells.take('imageUrl', (value) => (WHOLE_LINK.test(value) ? value : extractLinks(value)[0])),
+  };
+  return { draft, unused: [...cells.unused] };
+}

@@ -1,0 +1,27 @@
+/** What the app's exports write and its importer undoes. */
+
+/** Marks the folder that wraps a whole export, so that it does not come back as a list. */
+export const WRAPPER_MARK = 'saved-places';
+
+const SEPARATOR = /[,;|、，]/;
+const NAME = /"((?:[^"]|"")*)"(?=\s*(?:[,;|、，]|$))|[^,;|、，\s][^,;|、，\n]*/g;
+
+export const quoted = (text: string): string => `"${text.replace(/"/g, '""')}"`;
+
+/** Several names in one cell. A name that holds a separator is quoted. */
+export const joinNames = (names: string[]): string =>
+  names.map((name) => (SEPARATOR.test(name) || name.includes('"') ? quoted(name) : name)).join(',');
+
+export const splitNames = (cell: string): string[] =>
+  Array.from(cell.matchAll(NAME), ([bare, inQuotes]) => inQuotes?.replace(/""/g, '"') ?? bare.trim());
+
+/**
+ * A formula can begin at the start of a cell. Where Excel's list separator is a semicolon it misses our quotes, and
+ * one can also begin after a semicolon or a line break; a bullet or an @handle there is harmless, and is left alone.
+ */
+const FORMULA = String.raw`(?:^GUARD(?=['\s]*[=+\-@＝＋－＠])|(?<=[;\t\n])GUARD(?='*(?:=|[+\-@][\w.+\-]{0,40}[(|])))`;
+const UNGUARDED = new RegExp(FORMULA.replace(/GUARD/g, ''), 'g');
+const GUARDED = new RegExp(FORMULA.replace(/GUARD/g, "'"), 'g');
+
+export const guardFormula = (cell: string): string => cell.replace(UNGUARDED, "'");
+export const unguardFormula = (cell: string): string => (cell.includes("'") ? cell.replace(GUARDED, '') : cell);

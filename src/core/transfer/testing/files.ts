@@ -1,0 +1,38 @@
+import { strToU8, zipSync } from 'fflate';
+import { readImport, type ImportReading } from '../import';
+import { fileOfBytes } from '../import/bytes';
+
+type Content = string | Uint8Array;
+
+const bytesOf = (content: Content) => (typeof content === 'string' ? strToU8(content) : content);
+
+export const attempt = (content: Content, name = 'file') =>
+  readImport(fileOfBytes(name, bytesOf(content)), () => Promise.resolve());
+
+export async function read(content: Content, name?: string): Promise<ImportReading> {
+  const reading = await attempt(content, name);
+  if ('problem' in reading) throw new Error(JSON.stringify(reading));
+  return reading;
+}
+
+export const entriesIn = async (content: Content, name?: string) => (await read(content, name)).entries;
+
+export const zipOf = (files: Record<string, Content>, level: 0 | 6 = 6) =>
+  zipSync(Object.fromEntries(Object.entries(files).map(([path, content]) => [path, bytesOf(content)])), {
+    level,
+    mtime: '2024-06-01T12:00:00',
+  });
+
+export const kmlOf = (inside: string) =>
+  `<?xml version="1.0"?><kml xmlns="http://www.opengis.net/kml/2.2">${inside}</kml>`;
+
+export const placemark = (name: string, coordinates: string, more = '') =>
+  `<Placemark><name>${name}</name>${more}<Point><coordinates>${coordinates}</coordinates></Point></Placemark>`;
+
+export const feature = (properties: object | null, coordinates: number[]) => ({
+  type: 'Feature',
+  geometry: { type: 'Point', coordinates },
+  properties,
+});
+
+export const collectionOf = (...features: object[]) => JSON.stringify({ type: 'FeatureCollection', features });
