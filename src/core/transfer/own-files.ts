@@ -3,14 +3,14 @@
 /** Marks the folder that wraps a whole export, so that it does not come back as a list. */
 export const WRAPPER_MARK = 'saved-places';
 
-const SEPARATOR = /[,;|、，]/;
+const NEEDS_QUOTES = /[,;|、，"]|^[#＃]/;
 const NAME = /"((?:[^"]|"")*)"(?=\s*(?:[,;|、，]|$))|[^,;|、，\s][^,;|、，\n]*/g;
 
 export const quoted = (text: string): string => `"${text.replace(/"/g, '""')}"`;
 
 /** Several names in one cell. A name that holds a separator is quoted. */
 export const joinNames = (names: string[]): string =>
-  names.map((name) => (SEPARATOR.test(name) || name.includes('"') ? quoted(name) : name)).join(',');
+  names.map((name) => (NEEDS_QUOTES.test(name) ? quoted(name) : name)).join(',');
 
 export const splitNames = (cell: string): string[] =>
   Array.from(cell.matchAll(NAME), ([bare, inQuotes]) => inQuotes?.replace(/""/g, '"') ?? bare.trim());

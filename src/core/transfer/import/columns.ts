@@ -40,6 +40,8 @@ const HEADINGS = {
   ignored: 'id, cursor, no',
 };
 
+export const MOST_COLUMNS = 256;
+
 export type Column = keyof typeof HEADINGS;
 
 export interface Heading {

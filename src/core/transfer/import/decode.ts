@@ -4,6 +4,7 @@ import { Refusal } from './reading';
 
 /** Enough of a file's start to tell its kind. */
 export const HEAD_BYTES = 4096;
+const UNMARKED_UTF16 = /^\0?(?:[ -~]\0){3}/;
 const STEP_BYTES = 64 * 1024;
 const DECLARED = /<(?:\?xml|meta)\b[^<>]{0,200}?(?:encoding|charset)\s*=\s*["']?([\w-]+)/i;
 /** Other legacy text can be valid Shift_JIS too, but does not come out as kana or these headings. */
@@ -36,12 +37,11 @@ async function decodeLegacy(head: string, bytes: Uint8Array, pace: Pace): Promis
 /** The file's text, with `\n` for every line end. */
 export async function decode(bytes: Uint8Array, pace: Pace): Promise<string> {
   const head = headOf(bytes);
-  if (head.includes('\0')) {
-    const isUnmarkedUtf16 = /^\0?(?:[ -~]\0){3}/.test(head);
-    throw new Refusal({ problem: isUnmarkedUtf16 ? 'unknown-encoding' : 'unknown-kind' });
-  }
+  if (UNMARKED_UTF16.test(head)) throw new Refusal({ problem: 'unknown-encoding' });
+  const isBinary = head.includes('\0') && head.slice(0, -1).includes('\ufffd');
+  if (isBinary) throw new Refusal({ problem: 'unknown-kind' });
   const text =
     (await decodeAs(getBOMEncoding(bytes) ?? 'utf-8', bytes, pace)) ?? (await decodeLegacy(head, bytes, pace));
   if (text === null) throw new Refusal({ problem: 'unknown-encoding' });
-  return text.includes('\r') ? text.replace(/\r\r?\n|\r/g, '\n') : text;
+  return text.replaceAll('\0', '').replace(/\r\r?\n|\r/g, '\n');
 }

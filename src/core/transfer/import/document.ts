@@ -11,9 +11,10 @@ import { Refusal, type ImportFormat } from './reading';
 import { findHeader, guessLayout } from './spreadsheet/layout';
 import { readSpreadsheet } from './spreadsheet/read';
 
-export type Syntax = 'json' | 'kml' | 'gpx' | 'bookmarks' | 'markup' | 'text';
+type Syntax = 'json' | 'kml' | 'gpx' | 'bookmarks' | 'markup' | 'text';
 
 const JSON_START = /^(?:\{\s*["}]|\[\s*[[{"\]])/;
+const JSON_BLOCK = /^(?:\[\s*)?\{\s*"[\w ]+" ?:/m;
 const MARKUP_START = /^<(?:[?!]|[\w:]+[\s>])/;
 const BOOKMARKS = /NETSCAPE-Bookmark|<dt>\s*<(?:a|h3)\b|<title>\s*(?:Bookmarks|Pocket Export)\s*<|\btime_added=/i;
 
@@ -54,7 +55,10 @@ async function readJson(text: string, intake: Intake): Promise<ImportFormat | nu
 
 async function readText(text: string, name: string, intake: Intake): Promise<ImportFormat | null> {
   if (isTikTokText(text.trimStart())) return readTikTokText(text, intake);
-  const layout = findHeader(text) ?? guessLayout(text);
+  const header = findHeader(text);
+  // JSON with something before it. As a list of links, it would bring in likes and history too.
+  if (!header && JSON_BLOCK.test(text.slice(0, HEAD_BYTES))) throw new Refusal({ problem: 'damaged' });
+  const layout = header ?? guessLayout(text);
   if (layout && 'problem' in layout) throw new Refusal(layout);
   const isHeadedList = layout?.headings.length === 1 && layout.headings[0]?.column === 'url';
   if (!layout || isHeadedList) return readLinkList(text, intake);

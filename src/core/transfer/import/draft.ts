@@ -12,7 +12,9 @@ export interface Draft extends Partial<Entry> {
   badCoordinates?: boolean;
 }
 
-const line = (text: string | undefined): string | undefined => (text && oneLine(text)) || undefined;
+/** SQLite takes a NUL for the end of a text. */
+const prose = (text = ''): string => text.replaceAll('\0', '').trim();
+const line = (text: string | undefined): string | undefined => (text && oneLine(prose(text))) || undefined;
 const isUsable = (link: string | undefined): link is string => link !== undefined && isWebLink(link);
 
 /** The first spelling of each name. */
@@ -34,7 +36,8 @@ export function entryOf(draft: Draft): Entry | SkipReason {
   const url = isUsable(link) ? link : undefined;
   const stated = url ? readMapLink(url) : null;
   const shopName = line(draft.shopName);
-  const address = line(draft.address) ?? line(stated?.address);
+  // A link's search text is only a guess at an address, and is not needed beside the entry's own pin.
+  const address = line(draft.address) ?? (draft.pin ? undefined : stated?.address);
   const pin = draft.pin ?? stated?.pin;
   // Pocket and browsers write the link where they have no title.
   const ownTitle = draft.title === link ? undefined : line(draft.title);
@@ -43,8 +46,8 @@ export function entryOf(draft: Draft): Entry | SkipReason {
   return {
     title,
     url,
-    note: draft.note?.trim() ?? '',
-    description: draft.description?.trim() ?? '',
+    note: prose(draft.note),
+    description: prose(draft.description),
     tags: distinctNames(draft.tags?.map(tagName) ?? []),
     lists: distinctNames(draft.lists?.map(oneLine) ?? []),
     shopName,

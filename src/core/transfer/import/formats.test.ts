@@ -85,7 +85,7 @@ it('reads Mapstr', async () => {
 it('reads bookmarks with their folders and notes, and only web links', async () => {
   const { entries, skipped } = await read(`<!DOCTYPE NETSCAPE-Bookmark-file-1>
     <DT><H3 PERSONAL_TOOLBAR_FOLDER="true">Leiste</H3><DL><p><DT><H3>Food</H3><DD>About the folder<DL><p>
-    <DT><A HREF="https://example.com/?a=1&amp;b=2" ADD_DATE="${JUNE}000" TAGS="Tea,cake">Tea &amp; cake</A><DD>One\nTwo
+    <DT><A HREF="https://example.com/?a=1&amp;b=2" ADD_DATE="${JUNE}000" TAGS="Tea,cake">Tea &amp; cake</A><DD>One\nTwo<title>
     <DT><A HREF="javascript:alert(1)">Run</A></DL><p><DT><A HREF="https://example.com/b" ADD_DATE="x">B</A></DL><p>`);
   expect(entries).toMatchObject([
     { title: 'Tea & cake', url: 'https://example.com/?a=1&b=2', note: 'One\nTwo', lists: ['Food'], savedAt: JUNE },

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { entryKey, readImport } from '.';
 import { linkIdentity } from '../../links/identity';
@@ -56,6 +56,7 @@ it.each([
   ['unknown-kind', new Uint8Array([0xff, 0xd8, 0xff, 0xe0, 0, 0x10])],
   ['damaged', '{"type": "FeatureCollection", "features": ['],
   ['damaged', kmlOf(placemark('A', '1,2')).slice(0, -6)],
+  ['damaged', '// Mine\n{"Link": "https://example.com"}'],
   ['xml-entities', '<!DOCTYPE kml [<!ENTITY a "aa"><!ENTITY b "&a;&a;">]><kml><name>&b;</name></kml>'],
   ['too-deep', kmlOf('<Folder>'.repeat(100_000))],
   ['too-deep', `<!DOCTYPE NETSCAPE-Bookmark-file-1>${'<DL>'.repeat(100_000)}`],

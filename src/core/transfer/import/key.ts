@@ -13,7 +13,7 @@ const spot = (point: Point | undefined): string => (point ? `${point.lat.toFixed
 
 function hasPlaceId(url: string): boolean {
   const target = url.includes('google') ? targetOf(url) : null;
-  return target !== null && isGoogleMaps(target) && Boolean(googlePlaceKey(target));
+  return target !== null && isGoogleMaps(target) && /^c?id /.test(googlePlaceKey(target) ?? '');
 }
 
 /** Whether the link alone tells the entry from any other, as a round-up's link does not. */

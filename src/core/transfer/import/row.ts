@@ -20,20 +20,22 @@ const WHOLE_LINK = /^https?:\/\/\S+$/i;
 const BARE_HOST = /^(?:[a-z\d-]{1,63}\.){1,6}[a-z]{2,24}(?:[/?#]\S*)?$/i;
 const WKT_POINT = /^POINT ?Z? ?\( ?(\S+) ([^\s)]+)/i;
 const DECIMAL = /^[+-]?\d+(?:\.\d+)?(?:e[+-]?\d+)?$/i;
+const ACCOUNTING_NEGATIVE = /^(?:\(([\d.]+)\)|([\d.]+)-)$/;
 /** Raindrop's name for being in no folder. */
 const NO_FOLDER = 'Unsorted';
 
 export const cellOf = (label: string, value: string): Cell => ({ heading: headingOf(label), value: value.trim() });
 
-export function linkIn(value: string): string | undefined {
-  if (WHOLE_LINK.test(value)) return value;
-  return BARE_HOST.test(value) ? `https://${value}` : extractLinks(value)[0];
-}
+export const wholeLink = (value: string): string | undefined => (WHOLE_LINK.test(value) ? value : undefined);
 
-const decimal = (value: string): string => value.normalize('NFKC').replace(',', '.').replace('−', '-').trim();
+const linkIn = (value: string): string | undefined =>
+  wholeLink(value) ?? (BARE_HOST.test(value) ? `https://${value}` : extractLinks(value)[0]);
+
+const decimal = (value: string): string =>
+  value.normalize('NFKC').replace(',', '.').replace('−', '-').replace(ACCOUNTING_NEGATIVE, '-$1$2');
 
 /** From a latitude and a longitude that are written apart. */
-export function pointIn(lat: string, lng: string): Point | undefined {
+function pointIn(lat: string, lng: string): Point | undefined {
   const [north, east] = DECIMAL.test(lat) && DECIMAL.test(lng) ? [lat, lng] : [decimal(lat), decimal(lng)];
   const isDecimal = DECIMAL.test(north) && DECIMAL.test(east);
   return (isDecimal ? pointOf(Number(north), Number(east)) : parseCoordinates(`${north}, ${east}`)) ?? undefined;
@@ -86,7 +88,7 @@ class Cells {
 }
 
 const asIs = (value: string): string => value;
-const tagsIn = (value: string): string[] => (/^[#＃]/.test(value) ? value.split(/[\s,、]*[#＃]/) : splitNames(value));
+const tagsIn = (value: string): string[] => (/^[#＃]/.test(value) ? value.split(/[#＃,、]/) : splitNames(value));
 
 function takePoint(cells: Cells): Point | undefined {
   const [lat, lng] = [cells.peek('lat')[0], cells.peek('lng')[0]];
@@ -106,7 +108,7 @@ function takeAddress(cells: Cells): string | undefined {
 export function readRow(row: Cell[]): { draft: Draft; unused: Cell[] } {
   const cells = new Cells(row);
   const links = cells.peek('url');
-  const url = cells.take('url', linkIn) ?? cells.take('location', linkIn) ?? cells.take('address', linkIn);
+  const url = cells.take('url', linkIn) ?? cells.take('location', wholeLink) ?? cells.take('address', wholeLink);
   const point = takePoint(cells);
   const precision = cells.take('precision', (value) => PRECISIONS.find((known) => known === value.toLowerCase()));
   // Beside its website, a place can have a map link in a column of its own.
@@ -130,7 +132,7 @@ export function readRow(row: Cell[]): { draft: Draft; unused: Cell[] } {
     savedAt: cells.take('savedAt', readInstant),
     eventDate: cells.take('eventDate', readDay),
     toVisit: cells.take('toVisit', (value) => (YES.test(value) ? true : NO.test(value) ? false : undefined)),
-    imageUrl: cells.take('imageUrl', (value) => (WHOLE_LINK.test(value) ? value : extractLinks(value)[0])),
+    imageUrl: cells.take('imageUrl', (value) => wholeLink(value) ?? extractLinks(value)[0]),
   };
   return { draft, unused: [...cells.unused] };
 }

@@ -1,3 +1,4 @@
+import { decodeHTML, decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import { WRAPPER_MARK } from '../../own-files';
 import type { Intake } from '../intake';
@@ -9,6 +10,8 @@ import { MARKUP_STEP } from './xml';
 const BUILT_IN_FOLDER =
   /^((other|mobile|unsorted) (bookmarks|favou?rites)|bookmarks( menu| bar)?|favou?rites( bar)?|unlabeled|unsorted|(その他の|モバイルの)?ブックマーク ?(メニュー|バー)?|お気に入り)$/i;
 const OWN_FIELD = 'data-';
+/** By HTML's own rules, a `<title>` or `<script>` left unescaped in a note would swallow the rest of the file. */
+const PLAIN_TAGS = { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true, decodeEntities: false };
 
 interface Tag {
   attributes: Record<string, string>;
@@ -17,18 +20,20 @@ interface Tag {
 
 function listOf({ attributes, text }: Tag): string {
   const isBuiltIn = 'personal_toolbar_folder' in attributes || 'unfiled_bookmarks_folder' in attributes;
-  return isBuiltIn || attributes.id === WRAPPER_MARK || BUILT_IN_FOLDER.test(text.trim()) ? '' : text;
+  return isBuiltIn || attributes.id === WRAPPER_MARK || BUILT_IN_FOLDER.test(text.trim()) ? '' : decodeHTML(text);
 }
 
 function addBookmark({ attributes, text }: Tag, note: string, folders: string[], intake: Intake): void {
+  const valueOf = (name: string): string => decodeHTMLAttribute(attributes[name] ?? '');
   const { draft } = readRow([
-    cellOf('tags', attributes.tags ?? ''),
-    cellOf('created', attributes.add_date ?? attributes.time_added ?? ''),
+    cellOf('tags', valueOf('tags')),
+    cellOf('created', valueOf('add_date') || valueOf('time_added')),
     ...Object.keys(attributes)
       .filter((name) => name.startsWith(OWN_FIELD))
-      .map((name) => cellOf(name.slice(OWN_FIELD.length), attributes[name] ?? '')),
+      .map((name) => cellOf(name.slice(OWN_FIELD.length), valueOf(name))),
   ]);
-  intake.add({ ...draft, title: text, url: attributes.href, note, lists: [...folders, ...(draft.lists ?? [])] });
+  const lists = [...folders, ...(draft.lists ?? [])];
+  intake.add({ ...draft, title: decodeHTML(text), url: valueOf('href'), note: decodeHTML(note), lists });
 }
 
 /** Netscape's format, and Pocket's list. Few tags are ever closed, so this follows the tags that open. */
@@ -46,35 +51,38 @@ export async function readBookmarks(html: string, intake: Intake): Promise<'book
     link = note = open = undefined;
   }
 
-  const parser = new Parser({
-    onopentag(name, attributes) {
-      if (name === 'dt' || name === 'li' || name === 'hr') endBookmark();
-      else if (name === 'dd' && link) open = note = { attributes, text: '' };
-      else if (name === 'br' && note) note.text += '\n';
-      else if (name === 'h3') {
+  const parser = new Parser(
+    {
+      onopentag(name, attributes) {
+        if (name === 'dt' || name === 'li' || name === 'hr') endBookmark();
+        else if (name === 'dd' && link) open = note = { attributes, text: '' };
+        else if (name === 'br' && note) note.text += '\n';
+        else if (name === 'h3') {
+          endBookmark();
+          open = heading = { attributes, text: '' };
+        } else if (name === 'a' && !note && 'href' in attributes) {
+          endBookmark();
+          open = link = { attributes, text: '' };
+          isPocket ||= 'time_added' in attributes;
+        } else if (name === 'dl') {
+          endBookmark();
+          refuseIfTooDeep(folders.push(heading ? listOf(heading) : ''));
+          heading = undefined;
+        }
+      },
+      ontext(text) {
+        if (open) open.text += text;
+      },
+      onclosetag(name) {
+        if (name === 'h3' || (name === 'a' && !note)) open = undefined;
+        if (name !== 'dl') return;
         endBookmark();
-        open = heading = { attributes, text: '' };
-      } else if (name === 'a' && !note && 'href' in attributes) {
-        endBookmark();
-        open = link = { attributes, text: '' };
-        isPocket ||= 'time_added' in attributes;
-      } else if (name === 'dl') {
-        endBookmark();
-        refuseIfTooDeep(folders.push(heading ? listOf(heading) : ''));
-        heading = undefined;
-      }
+        folders.pop();
+      },
+      onend: endBookmark,
     },
-    ontext(text) {
-      if (open) open.text += text;
-    },
-    onclosetag(name) {
-      if (name === 'h3' || (name === 'a' && !note)) open = undefined;
-      if (name !== 'dl') return;
-      endBookmark();
-      folders.pop();
-    },
-    onend: endBookmark,
-  });
+    PLAIN_TAGS,
+  );
   await intake.pace.inSteps(html.length, MARKUP_STEP, (start, end) => parser.write(html.slice(start, end)));
   parser.end();
   return isPocket ? 'pocket' : 'bookmarks';

@@ -7,7 +7,7 @@ import { isObject, listOf, objectOf, stringOf, type JsonObject } from './json-va
 /** A geometry's one position, or null if it is a shape. */
 function positionOf(geometry: JsonObject): unknown[] | null {
   const coordinates = listOf(geometry.coordinates);
-  if (geometry.type === undefined || geometry.type === 'Point') return coordinates;
+  if (!geometry.geometries && !Array.isArray(coordinates[0])) return coordinates;
   if (geometry.type === 'MultiPoint' && coordinates.length === 1) return listOf(coordinates[0]);
   const point = listOf(geometry.geometries).find((part) => objectOf(part).type === 'Point');
   return point ? listOf(objectOf(point).coordinates) : null;

@@ -13,7 +13,7 @@ const ESCAPED_BYTES = /^[^\u0100-\uffff]*$/;
 
 /** The export writes each byte of UTF-8 as if it were a character. */
 function repaired(value: unknown): string {
-  const text = stringOf(value);
+  const text = stringOf(value).normalize('NFC');
   if (!/[\u0080-\u00ff]/.test(text) || !ESCAPED_BYTES.test(text)) return text;
   const bytes = new Uint8Array(text.length);
   for (let i = 0; i < text.length; i++) bytes[i] = text.charCodeAt(i);

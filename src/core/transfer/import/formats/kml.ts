@@ -1,4 +1,6 @@
+import { LIMITS } from '../../../model';
 import { WRAPPER_MARK } from '../../own-files';
+import { MOST_COLUMNS } from '../columns';
 import type { Intake } from '../intake';
 import { cellOf, readRow, type Cell } from '../row';
 import { plainText } from './html-text';
@@ -33,9 +35,9 @@ function addPlacemark(placemark: XmlElement, lists: string[], intake: Intake): v
     cellOf('note', note),
     cellOf('time', textOf(childOf(placemark, 'timestamp'), 'when')),
     // My Maps repeats a layer's columns in the description.
-    ...dataOf(childOf(placemark, 'extendeddata')).filter(
-      ({ heading, value }) => heading.column !== 'note' || !note.includes(value),
-    ),
+    ...dataOf(childOf(placemark, 'extendeddata'))
+      .slice(0, MOST_COLUMNS)
+      .filter(({ heading, value }) => heading.column !== 'note' || !note.slice(0, LIMITS.description).includes(value)),
     cellOf('link', childOf(placemark, 'link')?.attributes.href ?? ''),
   ]);
   intake.add({ ...draft, lists: [...lists, ...(draft.lists ?? [])] });

@@ -1,6 +1,7 @@
-import { headingOf, type Column, type Heading } from '../columns';
+import { headingOf, MOST_COLUMNS, type Column, type Heading } from '../columns';
 import { exampleOf } from '../intake';
 import type { ImportProblem } from '../reading';
+import { wholeLink } from '../row';
 import { firstRows, type Row } from './rows';
 
 export interface Layout {
@@ -16,22 +17,29 @@ const DELIMITERS = ['\t', ',', ';', '|'];
 const LOCATING: (Column | undefined)[] = ['url', 'address', 'city', 'location', 'coordinates', 'lat'];
 const TAKEOUT = ['title', 'note', 'url', 'tags', 'comment'].map(headingOf);
 
-const isLink = (cell: string): boolean => /^https?:\/\/\S+$/i.test(cell);
+const isLink = (cell = ''): boolean => wholeLink(cell) !== undefined;
 const knownIn = ({ headings }: Layout): number => headings.filter((heading) => heading.column).length;
+
+/** Takeout translates every heading but the third, so in most languages its columns are known by their places. */
+function isTakeout(headings: Heading[]): boolean {
+  const [title, note, url] = headings;
+  if (url?.label.toUpperCase() !== 'URL' || /^(name|名前|名称)$/i.test(title?.label ?? '')) return false;
+  if (/^(title|タイトル)$/i.test(title?.label ?? '') && note?.column !== 'note') return false;
+  return headings.every(({ label, column }, index) => {
+    const expected = TAKEOUT[index]?.column;
+    return expected ? !column || column === expected || column === 'note' : label === '';
+  });
+}
 
 function layoutOf({ line, cells }: Row, delimiter: string): Layout {
   const headings = cells.map(headingOf);
-  const has = (...labels: string[]): boolean => labels.every((label) => cells.includes(label));
-  const ignoring = (...labels: string[]): Heading[] =>
-    headings.map((heading) => (labels.includes(heading.label) ? { ...heading, column: 'ignored' } : heading));
+  const labels = cells.map((label) => label.toLowerCase());
+  const has = (...wanted: string[]): boolean => wanted.every((label) => labels.includes(label));
+  const ignoring = (label: string): Heading[] =>
+    headings.map((heading, index) => (labels[index] === label ? { ...heading, column: 'ignored' } : heading));
   if (has('url', 'time_added')) return { format: 'pocket', delimiter, line, headings: ignoring('status') };
   if (has('url', 'folder', 'excerpt')) return { format: 'raindrop', delimiter, line, headings: ignoring('favorite') };
-  // Takeout translates every heading but the third.
-  const isTakeout =
-    cells[2] === 'URL' &&
-    cells.length <= TAKEOUT.length &&
-    headings.every(({ column }, index) => !column || column === 'note' || column === TAKEOUT[index]?.column);
-  if (!isTakeout) return { format: 'spreadsheet', delimiter, line, headings };
+  if (!isTakeout(headings)) return { format: 'spreadsheet', delimiter, line, headings };
   const translated = headings.map((heading, index) => (heading.column ? heading : (TAKEOUT[index] ?? heading)));
   return { format: 'takeout', delimiter, line, headings: translated };
 }
@@ -41,7 +49,7 @@ export function findHeader(text: string): Layout | undefined {
   let best: Layout | undefined;
   for (const delimiter of DELIMITERS) {
     for (const row of firstRows(text, delimiter)) {
-      if (row.cells.some(isLink)) break;
+      if (row.cells.length > MOST_COLUMNS || row.cells.some(isLink)) break;
       const layout = layoutOf(row, delimiter);
       const locates = layout.headings.some(({ column }) => LOCATING.includes(column));
       if (locates && (!best || knownIn(layout) > knownIn(best))) best = layout;
@@ -62,7 +70,7 @@ export function guessLayout(text: string): Layout | ImportProblem | undefined {
     ) {
       continue;
     }
-    const links = first.cells.findIndex((_, index) => rows.every(({ cells }) => isLink(cells[index] ?? '')));
+    const links = first.cells.findIndex((_, index) => rows.every(({ cells }) => isLink(cells[index])));
     if (links < 0) {
       if (/https?:\/\//i.test(text)) continue;
       return { problem: 'no-header', line: first.line, value: exampleOf(first.cells.join(delimiter)) };

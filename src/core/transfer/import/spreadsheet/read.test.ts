@@ -11,6 +11,8 @@ it.each([
   ['Japanese headings and digits', '\ufeff名前,緯度,経度,メモ\n喫茶あお,３５．５,−139.25,"Tea, cake"'],
   ['one column of coordinates', 'Name,Lat/Lng,Note\n喫茶あお,"35.5, -139.25","Tea, cake"'],
   ['hemispheres', 'Name,Latitude (°),Longitude (°),Note\n喫茶あお,35.5° N,139.25° W,"Tea, cake"'],
+  ['a negative in brackets', CLEAN.replace('-139.25', '(139.25)')],
+  ['a stray NUL', CLEAN.replace('あお', 'あお\0')],
   ['a repeated header', `${CLEAN}Name,Latitude,Longitude,Note\n`],
   ['UTF-16', new Uint8Array(Buffer.from(`\ufeff${CLEAN}`, 'utf16le'))],
   ['Shift_JIS', new Uint8Array(Buffer.from(CLEAN.replace('喫茶あお', '\x8b\x69\x92\x83\x82\xa0\x82\xa8'), 'latin1'))],
@@ -31,6 +33,12 @@ it('joins the parts of an address, takes the pin of a second link, and keeps oth
       pin: { lat: 34.7, lng: 135.2 },
       description: `Google Maps: ${map}\n予算: 800円`,
     },
+  ]);
+});
+
+it('does not take any sheet with a link in its third column for a Takeout list', async () => {
+  expect(await entriesIn('Title,Price,URL,Hours\nA,9,https://example.com,Late', 'a.csv')).toMatchObject([
+    { tags: [], lists: [], description: 'Price: 9\nHours: Late' },
   ]);
 });
 

@@ -56,6 +56,16 @@ it('reads every KML of a KMZ, whatever its path, and not a read-me', async () =>
   expect(await read(zip)).toMatchObject({ entries: [{ title: 'Pier' }], skipped: [] });
 });
 
+it('reads Zip64, as Takeout writes past 4 GB', async () => {
+  // Written by Python's zipfile with its Zip64 thresholds at zero.
+  const zip =
+    'UEsDBC0AAAAIAAAAIQDU8C1o//////////8FABQAYS50eHQBABAAFAAAAAAAAAAWAAAAAAAAAMsoKSkottLXT61IzC3ISdVLzs/VBwBQ' +
+    'SwECLQMtAAAACAAAACEA1PAtaP//////////BQAUAAAAAAAAAAAAgAEAAAAAYS50eHQBABAAFAAAAAAAAAAWAAAAAAAAAFBLBgYsAAAA' +
+    'AAAAAC0ALQAAAAAAAAAAAAEAAAAAAAAAAQAAAAAAAABHAAAAAAAAAE0AAAAAAAAAUEsGBwAAAACUAAAAAAAAAAEAAABQSwUGAAAAAAEA' +
+    'AQBHAAAATQAAAAAA';
+  expect(await entriesIn(new Uint8Array(Buffer.from(zip, 'base64')))).toMatchObject([{ url: 'https://example.com/' }]);
+});
+
 const nested = (depth: number): Uint8Array => zipOf(depth === 1 ? { 'a.kml': KML } : { 'in.zip': nested(depth - 1) });
 
 it.each([
