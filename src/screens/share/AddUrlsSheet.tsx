@@ -1,7 +1,7 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { readSharedText } from '../../core/links/shared-text';
 import { LIMITS } from '../../core/model';
+import { readPasted } from '../../core/saving/pasted';
 import { useT } from '../../i18n';
 import { Button } from '../../ui/Button';
 import { readClipboard } from '../../ui/device/clipboard';
@@ -28,11 +28,11 @@ export function AddUrlsSheet({ open, onClose, onSaved }: Props): ReactElement | 
   const [act, busy] = useBusyAct();
   const [text, setText] = useState('');
   const settledText = useDeferredValue(text);
-  const { links, linklessLines } = useMemo(() => readSharedText(settledText), [settledText]);
+  const { links, linklessLines, linesKept } = useMemo(() => readPasted(settledText), [settledText]);
   if (!open) return null;
 
   async function save(): Promise<void> {
-    const outcome = await act((api) => api.saveLinks(readSharedText(text).links));
+    const outcome = await act((api) => api.saveLinks(readPasted(text).links));
     if (!outcome.ok) return;
     const receipt = outcome.value;
     setText('');
@@ -78,7 +78,7 @@ export function AddUrlsSheet({ open, onClose, onSaved }: Props): ReactElement | 
         )}
         {linklessLines.length > 0 && (
           <Text variant="caption" tone="muted">
-            {t('share.invalid')}
+            {t(linesKept ? 'share.keptAsText' : 'share.invalid')}
           </Text>
         )}
         <LineList lines={linklessLines} tone="danger" />

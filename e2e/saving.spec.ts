@@ -1,0 +1,107 @@
+import { content, expect, redirect, test } from './support/fixtures';
+import { button, card, cards, field, heading, paste, share, shown, start } from './support/steps';
+
+test('acceptance 1: Welcome shows the trial, and Home starts empty', async ({ page }) => {
+  await page.goto('/');
+  await expect(shown(page, 'All features free for 30 days, 30 days left')).toBeVisible();
+  await button(page, 'Start').click();
+  await expect(heading(page, 'Share a link from any app to save it here')).toBeVisible();
+  await expect(button(page, 'Paste URLs')).toBeVisible();
+
+  await page.reload();
+  await expect(shown(page, 'Free trial: 30 days left')).toBeVisible();
+});
+
+test('acceptance 2: a shared page becomes a card with its title and image', async ({ page, samples, site }) => {
+  await start(page);
+  await share(page, samples.restaurant);
+  await expect(heading(page, 'Saved 1')).toBeVisible();
+  await button(page, 'Done').click();
+  await expect(card(page, 'Menya Akari').locator('img')).toHaveJSProperty('naturalWidth', 1080);
+
+  await site.close();
+  await page.reload();
+  await expect(card(page, 'Menya Akari').locator('img')).toHaveJSProperty('naturalWidth', 1080);
+});
+
+test('acceptance 3: three pasted links are saved, and a stray line is flagged', async ({ page, samples }) => {
+  await start(page);
+  await button(page, 'Paste URLs').click();
+  await field(page, 'Links').fill(`${samples.restaurant}\nabc\n${samples.reel} ${samples.recipe}`);
+  await expect(shown(page, '3 valid URLs')).toBeVisible();
+  await expect(page.getByText('abc', { exact: true })).toHaveCSS('color', 'rgb(179, 38, 30)');
+  await button(page, 'Save').click();
+  await expect(cards(page)).toHaveCount(3);
+});
+
+test('acceptance 4: sharing a saved link offers to open it', async ({ page, samples }) => {
+  await start(page);
+  await paste(page, samples.restaurant);
+  await expect(card(page, 'Menya Akari')).toBeVisible();
+  await share(page, `${samples.restaurant}?utm_source=friend`);
+  await expect(heading(page, 'Already saved – open it?')).toBeVisible();
+  await button(page, /^Open Menya Akari/).click();
+  await expect(field(page, 'Shop name')).toHaveValue('Menya Akari');
+
+  await page.goto('/');
+  await expect(cards(page)).toHaveCount(1);
+});
+
+test('acceptance 5: a link saved offline fills in on reconnecting', async ({ page, context, samples }) => {
+  await start(page);
+  await context.setOffline(true);
+  await paste(page, samples.restaurant);
+  await expect(card(page, '127.0.0.1')).toContainText('Fetch pending');
+  await context.setOffline(false);
+  await expect(card(page, 'Menya Akari')).toBeVisible();
+});
+
+test('a share on the very first launch is saved, and Welcome follows', async ({ page, samples }) => {
+  await share(page, '', `Try this ${samples.recipe}`);
+  await button(page, /^Edit Fluffy/).click();
+  await expect(field(page, 'Title')).toHaveValue(/pancakes/);
+  await button(page, 'Back').click();
+  await button(page, 'Done').click();
+  await button(page, 'Start').click();
+  await expect(cards(page)).toHaveCount(1);
+});
+
+test('a share that is declined saves nothing, and does not come back', async ({ page, samples, site }) => {
+  await start(page);
+  await page.goto(`/share?url=${samples.recipe}`);
+  await expect(heading(page, 'Save this link?')).toBeVisible();
+  await button(page, 'Cancel').click();
+  await expect(button(page, 'Paste URLs')).toBeVisible();
+  await page.reload();
+  await expect(button(page, 'Paste URLs')).toBeVisible();
+  expect(site.requests).toEqual([]);
+});
+
+test('links past the twentieth are saved as the next batch', async ({ page, site }) => {
+  await start(page);
+  await paste(page, ...Array.from({ length: 22 }, (_, i) => site.url(`/${i}`)));
+  await expect(heading(page, 'Saved 20')).toBeVisible();
+  await button(page, 'Save the next 2').click();
+  await expect(heading(page, 'Saved 22')).toBeVisible();
+  await expect(button(page, 'Save the next 2')).toBeHidden();
+});
+
+const BROKEN = {
+  hangs: () => () => undefined,
+  loops: (url: string) => redirect(url),
+  'is huge': () => content('text/html', 'x'.repeat(30_000_000)),
+  'is not HTML': () => content('application/octet-stream', new Uint8Array(100)),
+};
+
+for (const [fault, answer] of Object.entries(BROKEN)) {
+  test(`a page that ${fault} leaves an item with its host name and Retry`, async ({ page, site }) => {
+    await start(page);
+    await paste(page, site.serve('/page', answer(site.url('/page'))));
+    await expect(card(page, '127.0.0.1')).toContainText('Could not be read', { timeout: 30_000 });
+    await card(page, '127.0.0.1').click();
+
+    site.page('/page', { title: 'Mended' });
+    await button(page, 'Retry').click();
+    await expect(field(page, 'Title')).toHaveValue('Mended');
+  });
+}
