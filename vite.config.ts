@@ -10,6 +10,8 @@ export default defineConfig({
   plugins: [
     // Without the worklets plugin, drags silently do nothing.
     rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }),
+    // rnw() would turn an import that react-native-web lacks into undefined, which fails only when it is used.
+    { name: 'no-shims', config: () => ({ build: { rolldownOptions: { shimMissingExports: false } } }) },
     icons(),
     installable(),
   ],
@@ -19,12 +21,6 @@ export default defineConfig({
     target: 'es2022',
     reportCompressedSize: false,
     chunkSizeWarningLimit: 3000,
-    rolldownOptions: {
-      checks,
-      onLog(level, log, report) {
-        // An import that react-native-web lacks would otherwise be undefined, and fail only when it is used.
-        report(log.code === 'SHIMMED_EXPORT' ? 'error' : level, log);
-      },
-    },
+    rolldownOptions: { checks },
   },
 });

@@ -12,6 +12,13 @@ if (!script) {
   process.exit(2);
 }
 if (!mayInstall && !hasPackages()) {
+  // npm sets this while it builds a git package. With --global it leaves out the build tools, and installs a dead link.
+  if (process.env._PACOTE_NO_PREPARE_) {
+    console.error(
+      'npm cannot build a git URL with --global. Leave that out, or install the file that "npm pack" makes.',
+    );
+    process.exit(1);
+  }
   console.error(`Not running ${script}: the packages are not installed. "npm start" installs them.`);
   process.exit(0);
 }
