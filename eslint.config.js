@@ -11,6 +11,12 @@ const wrongOnPhones = ['URL', 'URLSearchParams'].map((name) => ({
   message: `React Native's ${name} is wrong. Import it from whatwg-url-minimum.`,
 }));
 
+// tsc cannot catch these alone, since some libraries' types bring in Node's.
+const missingOnPhones = ['Buffer', 'process', 'crypto', 'TextDecoder', 'structuredClone'].map((name) => ({
+  name,
+  message: `Hermes has no full ${name}.`,
+}));
+
 export default defineConfig(
   globalIgnores(['android', 'ios', 'dist', '.cache', 'test-results']),
   js.configs.recommended,
@@ -36,7 +42,7 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}'],
     ignores: [...tests, '**/*.web.*', '**/web/**', 'src/platform/{browser,node}/**'],
     rules: {
-      'no-restricted-globals': ['error', ...wrongOnPhones],
+      'no-restricted-globals': ['error', ...wrongOnPhones, ...missingOnPhones],
       'no-restricted-syntax': [
         'error',
         { selector: 'Literal[regex.flags=/v/]', message: 'Hermes lacks the regex v flag.' },

@@ -3,7 +3,11 @@ import { expect, test } from './support/fixtures';
 import { button, card, endTrial, heading, mapLink, openTab, paste, share, shown, start } from './support/steps';
 
 async function saveThirty(page: Page) {
-  for (const first of [0, 15]) await paste(page, ...Array.from({ length: 15 }, (_, i) => mapLink(`Place ${first + i}`, 35 + (first + i) / 100, 139)));
+  for (const first of [0, 15])
+    await paste(
+      page,
+      ...Array.from({ length: 15 }, (_, i) => mapLink(`Place ${first + i}`, 35 + (first + i) / 100, 139)),
+    );
   await expect(card(page, 'Place 29')).toBeVisible();
 }
 

@@ -22,7 +22,13 @@ it('never counts up as time passes, in any zone', async () => {
   const zones = fc.constantFrom('Asia/Tokyo', 'Pacific/Honolulu', 'Pacific/Kiritimati', 'Europe/London');
   const offset = fc.integer({ min: -DAY_MS, max: 32 * DAY_MS });
   await fc.assert(
-    fc.property(zones, offset, fc.nat(2 * DAY_MS), (zone, at, later) => trialAt(START + at + later, zone, START).daysLeft <= trialAt(START + at, zone, START).daysLeft),
+    fc.property(
+      zones,
+      offset,
+      fc.nat(2 * DAY_MS),
+      (zone, at, later) =>
+        trialAt(START + at + later, zone, START).daysLeft <= trialAt(START + at, zone, START).daysLeft,
+    ),
     { seed: 1, numRuns: 500 },
   );
 });

@@ -4,7 +4,11 @@ import { createEvents } from '../events';
 /** A subscription service that says what the test sets. */
 export function mockEntitlements(isPremium: boolean) {
   const changes = createEvents<Entitlement>();
-  const state = { isPremium, reach: 'up' as 'up' | 'down' | 'hanging', purchase: 'purchased' as PurchaseOutcome['outcome'] };
+  const state = {
+    isPremium,
+    reach: 'up' as 'up' | 'down' | 'hanging',
+    purchase: 'purchased' as PurchaseOutcome['outcome'],
+  };
   const entitlement = () => ({ isPremium: state.isPremium, expiresAt: null });
 
   async function answer<T>(value: () => T): Promise<T> {

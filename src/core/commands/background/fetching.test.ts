@@ -1,12 +1,9 @@
-import { http, HttpResponse } from 'msw';
-import { setupServer } from 'msw/node';
-import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
+import { HttpResponse } from 'msw';
+import { describe, expect, it, vi } from 'vitest';
+import { mockWeb } from '../../pages/testing/web';
 import { startDevice, type Device } from '../../testing/device';
 
-const web = setupServer();
-beforeAll(() => web.listen({ onUnhandledFrame: 'error' }));
-afterEach(() => web.resetHandlers());
-afterAll(() => web.close());
+const serve = mockWeb();
 
 const html = (title: string, head = '') => HttpResponse.html(`<title>${title}</title>${head}`);
 const image = (url: string) => `<meta property="og:image" content="${url}">`;
@@ -24,22 +21,33 @@ const settles = (device: Device, id: string, fields: object) =>
 
 describe('a fetch', () => {
   it('fills in the title, the place and a stored cover', async () => {
-    web.use(http.get('https://cafe.example/', () => html('Kissa Hoshi', image('/a.jpg') + CAFE)), http.get('https://cafe.example/a.jpg', photo));
+    serve({
+      'https://cafe.example/': () => html('Kissa Hoshi', image('/a.jpg') + CAFE),
+      'https://cafe.example/a.jpg': photo,
+    });
     const device = await startDevice({ online: true });
     const item = await device.item(await save(device, 'look! https://cafe.example/'));
-    expect(item).toMatchObject({ title: 'Kissa Hoshi', shopName: 'Kissa Hoshi', fetchStatus: 'done', pin: { lat: 35.6702, precision: 'exact' } });
+    expect(item).toMatchObject({
+      title: 'Kissa Hoshi',
+      shopName: 'Kissa Hoshi',
+      fetchStatus: 'done',
+      pin: { lat: 35.6702, precision: 'exact' },
+    });
     expect(await device.ports.images.list()).toEqual([item.localThumbPath]);
     expect(await device.sql('select * from fetchJobs')).toEqual([]);
   });
 
   it('keeps showing pictures whose addresses have expired', async () => {
-    web.use(http.get('https://cafe.example/', () => html('Cafe', image('/a.jpg') + image('/b.jpg'))), http.get('https://cafe.example/:name', photo));
+    serve({
+      'https://cafe.example/': () => html('Cafe', image('/a.jpg') + image('/b.jpg')),
+      'https://cafe.example/:name': photo,
+    });
     const device = await startDevice({ online: true });
     const { id, imageUrls } = await device.item(await save(device, 'https://cafe.example/'));
     const load = () => Promise.all(imageUrls.map((url) => device.api.loadImage(id, url)));
     const stored = await load();
 
-    web.use(http.get('https://cafe.example/:name', () => new HttpResponse(null, { status: 403 })));
+    serve({ 'https://cafe.example/:name': () => new HttpResponse(null, { status: 403 }) });
     await device.restart();
     expect(await load()).toEqual(stored);
     expect((await device.ports.images.list()).sort()).toEqual([...stored].sort());
@@ -47,17 +55,17 @@ describe('a fetch', () => {
   });
 
   it('takes the next picture as the cover when the first is gone', async () => {
-    web.use(
-      http.get('https://cafe.example/', () => html('Cafe', image('/gone.jpg') + image('/b.jpg'))),
-      http.get('https://cafe.example/gone.jpg', () => new HttpResponse(null, { status: 404 })),
-      http.get('https://cafe.example/b.jpg', photo),
-    );
+    serve({
+      'https://cafe.example/': () => html('Cafe', image('/gone.jpg') + image('/b.jpg')),
+      'https://cafe.example/gone.jpg': () => new HttpResponse(null, { status: 404 }),
+      'https://cafe.example/b.jpg': photo,
+    });
     const device = await startDevice({ online: true });
     expect((await device.item(await save(device, 'https://cafe.example/'))).localThumbPath).not.toBeNull();
   });
 
   it("never overwrites the user's fields or pin", async () => {
-    web.use(http.get('https://cafe.example/', () => html('Page title', CAFE)));
+    serve({ 'https://cafe.example/': () => html('Page title', CAFE) });
     const device = await startDevice();
     const id = await save(device, 'https://cafe.example/');
     const edits = { title: 'My title', shopName: 'My name', pin: { lat: 1, lng: 2, precision: 'exact' as const } };
@@ -68,18 +76,26 @@ describe('a fetch', () => {
 
   it("fails at a login wall, and keeps the link but not the wall's title", async () => {
     const url = 'https://www.instagram.com/reel/Cabc123XYZ_/';
-    web.use(
-      http.get('https://www.instagram.com/accounts/login/', () => html('Login • Instagram')),
-      http.get('https://www.instagram.com/*', () => HttpResponse.redirect('https://www.instagram.com/accounts/login/')),
-    );
+    serve({
+      'https://www.instagram.com/accounts/login/': () => html('Login • Instagram'),
+      'https://www.instagram.com/*': () => HttpResponse.redirect('https://www.instagram.com/accounts/login/'),
+    });
     const device = await startDevice({ online: true });
-    expect(await device.item(await save(device, url))).toMatchObject({ url, title: 'instagram.com', fetchStatus: 'failed', fetchProblem: 'wall' });
+    expect(await device.item(await save(device, url))).toMatchObject({
+      url,
+      title: 'instagram.com',
+      fetchStatus: 'failed',
+      fetchProblem: 'wall',
+    });
   });
 });
 
 describe('a short link to something already saved', () => {
   async function saveBoth() {
-    web.use(http.get('https://bit.ly/x', () => HttpResponse.redirect('https://cafe.example/menu?utm_source=x')), http.get('https://cafe.example/menu', () => html('Menu')));
+    serve({
+      'https://bit.ly/x': () => HttpResponse.redirect('https://cafe.example/menu?utm_source=x'),
+      'https://cafe.example/menu': () => html('Menu'),
+    });
     const device = await startDevice();
     const older = await save(device, 'https://cafe.example/menu');
     const receipt = await device.share('Try the pudding https://bit.ly/x');
@@ -107,7 +123,7 @@ describe('a short link to something already saved', () => {
 
 describe('the queue', () => {
   it('resumes after a restart', async () => {
-    web.use(http.get('https://cafe.example/', () => html('Cafe')));
+    serve({ 'https://cafe.example/': () => html('Cafe') });
     const device = await startDevice();
     const id = await save(device, 'https://cafe.example/');
     await device.close();
@@ -118,10 +134,13 @@ describe('the queue', () => {
 
   it('tries a passing fault again unasked, each time later, and a lasting one only on Retry', async () => {
     let status = 503;
-    web.use(http.get('https://cafe.example/', () => (status === 200 ? html('Cafe') : new HttpResponse(null, { status }))));
+    serve({
+      'https://cafe.example/': () => (status === 200 ? html('Cafe') : new HttpResponse(null, { status })),
+    });
     const device = await startDevice({ online: true });
     const id = await save(device, 'https://cafe.example/');
-    const waits = async () => (await device.sql('select dueAt - ? as ms from fetchJobs', device.time.now)).map(({ ms }) => ms);
+    const waits = async () =>
+      (await device.sql('select dueAt - ? as ms from fetchJobs', device.time.now)).map(({ ms }) => ms);
     await settles(device, id, { fetchStatus: 'failed', fetchProblem: 'busy' });
     expect(await waits()).toEqual([15_000]);
 
@@ -141,13 +160,13 @@ describe('the queue', () => {
 
   it('leaves a fetch that the background cut off pending', async () => {
     const device = await startDevice({ online: true });
-    web.use(
-      http.get('https://cafe.example/', () => {
+    serve({
+      'https://cafe.example/': () => {
+        serve({ 'https://cafe.example/': () => html('Cafe') });
         device.ports.foreground.set(false);
         return HttpResponse.error();
-      }, { once: true }),
-      http.get('https://cafe.example/', () => html('Cafe')),
-    );
+      },
+    });
     const id = await save(device, 'https://cafe.example/');
     expect(await device.item(id)).toMatchObject({ fetchStatus: 'pending' });
     device.ports.foreground.set(true);
@@ -157,16 +176,16 @@ describe('the queue', () => {
   it('makes at most four requests at once, and one to a host', async () => {
     const open: string[] = [];
     const seen: string[][] = [];
-    web.use(
-      http.get(/^https:\/\/site\d\.example\//, async ({ request }) => {
+    serve({
+      'https://*.example/*': async ({ request }) => {
         const { host } = new URL(request.url);
         seen.push([...open, host]);
         open.push(host);
         await new Promise((resolve) => setTimeout(resolve, 50));
         open.splice(open.indexOf(host), 1);
         return html('Page');
-      }),
-    );
+      },
+    });
     const device = await startDevice({ online: true });
     await device.share(Array.from({ length: 12 }, (_, i) => `https://site${i >> 1}.example/${i}`).join(' '));
     await vi.waitFor(async () => expect(await device.sql('select * from fetchJobs')).toEqual([]), { timeout: 20_000 });

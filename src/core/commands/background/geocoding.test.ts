@@ -38,7 +38,8 @@ it('leaves a removed pin off until the address changes', async () => {
 
 it('waits for a gazetteer that cannot be opened yet', async () => {
   let reachable = false;
-  const openGazetteer = async () => (reachable ? openNodeDatabase(await builtGazetteer()) : Promise.reject(new Error('offline')));
+  const openGazetteer = async () =>
+    reachable ? openNodeDatabase(await builtGazetteer()) : Promise.reject(new Error('offline'));
   const device = await startDevice({ ports: { openGazetteer } });
   const id = await device.add({ address: SHIBUYA });
   expect(await device.item(id)).toMatchObject({ pin: null, needsGeocoding: true });

@@ -13,14 +13,17 @@ describe('genres', () => {
     await expect(api.saveGenre({ id: genres[0].id, name: 'Mine', colour })).rejects.toMatchObject(refused('builtIn'));
   });
 
-  it.each([['BARS', 'nameTaken'], ['ｆｏｏｄ', 'nameTaken'], ['旅行', 'nameTaken'], ['  ', 'emptyName'], ['x'.repeat(31), 'tooLong']])(
-    'cannot be named %j',
-    async (name, code) => {
-      const { api } = await startDevice();
-      await api.saveGenre({ name: 'Bars', colour });
-      await expect(api.saveGenre({ name, colour })).rejects.toMatchObject(refused(code));
-    },
-  );
+  it.each([
+    ['BARS', 'nameTaken'],
+    ['ｆｏｏｄ', 'nameTaken'],
+    ['旅行', 'nameTaken'],
+    ['  ', 'emptyName'],
+    ['x'.repeat(31), 'tooLong'],
+  ])('cannot be named %j', async (name, code) => {
+    const { api } = await startDevice();
+    await api.saveGenre({ name: 'Bars', colour });
+    await expect(api.saveGenre({ name, colour })).rejects.toMatchObject(refused(code));
+  });
 
   it('are renamed in place, and leave their items when deleted', async () => {
     const device = await startDevice();

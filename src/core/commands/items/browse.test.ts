@@ -25,12 +25,16 @@ describe('search', () => {
     const device = await startDevice();
     const id = await device.add({ title: 'ハス retro', note: 'before' });
     await device.api.editItem(id, { note: 'after' });
-    for (const search of ['バス', '#retro', 'before', '%']) expect(await device.api.listItemIds({ search })).toEqual([]);
+    for (const search of ['バス', '#retro', 'before', '%'])
+      expect(await device.api.listItemIds({ search })).toEqual([]);
   });
 
   it('folds alike what it has folded already', async () => {
     const text = fc.string({ unit: fc.constantFrom(...'aZéİßＡ１ｶﾞがガー渋谷 Σς㈱😀') });
-    await fc.assert(fc.property(text, (typed) => fold(fold(typed)) === fold(typed)), { seed: 1 });
+    await fc.assert(
+      fc.property(text, (typed) => fold(fold(typed)) === fold(typed)),
+      { seed: 1 },
+    );
   });
 });
 

@@ -69,12 +69,16 @@ it('deletes all data but the trial, the subscription and the settings', async ()
   const deletion = await device.api.deleteItems([item.id]);
   await device.add({ tags: ['other'] });
   device.ports.shares.deliver({ id: 'waiting', text: 'https://example.org', subject: '' });
-  device.passDays(10);
+  device.passDays(5);
   await device.app.idle();
 
   await device.api.deleteAllData();
-  expect(await device.api.readStatus()).toMatchObject({ itemCount: 0, isPremium: true, trial: { daysLeft: 20 } });
-  expect([await device.ports.images.list(), await device.ports.shares.list(), await device.api.listTags()]).toEqual([[], [], []]);
+  expect(await device.api.readStatus()).toMatchObject({ itemCount: 0, isPremium: true, trial: { daysLeft: 25 } });
+  expect([await device.ports.images.list(), await device.ports.shares.list(), await device.api.listTags()]).toEqual([
+    [],
+    [],
+    [],
+  ]);
   expect(await device.api.listGenres()).toHaveLength(6);
   expect(await device.api.readSettings()).toMatchObject({ language: 'ja' });
   await expect(device.api.undoDeletion(deletion)).rejects.toMatchObject(refused('undoExpired'));

@@ -28,7 +28,10 @@ describe('editing', () => {
     const device = await startDevice();
     await device.add({ tags: ['カフェ', 'Retro'] });
     await device.add({ tags: ['ｶﾌｪ', '#カフェ', '＃ＲＥＴＲＯ'] });
-    expect(await device.api.listTags()).toMatchObject([{ name: 'retro', count: 2 }, { name: 'カフェ', count: 2 }]);
+    expect(await device.api.listTags()).toMatchObject([
+      { name: 'retro', count: 2 },
+      { name: 'カフェ', count: 2 },
+    ]);
   });
 
   it('tags many items and sets their genre at once', async () => {
@@ -36,7 +39,10 @@ describe('editing', () => {
     const ids = [await device.add({ tags: ['old'] }), await device.add()];
     const [{ id: genreId }] = await device.api.listGenres();
     await device.api.editItems([...ids, 'deleted meanwhile'], { genreId, addTags: ['new'] });
-    expect(await Promise.all(ids.map(device.item))).toMatchObject([{ genreId, tags: ['new', 'old'] }, { genreId, tags: ['new'] }]);
+    expect(await Promise.all(ids.map(device.item))).toMatchObject([
+      { genreId, tags: ['new', 'old'] },
+      { genreId, tags: ['new'] },
+    ]);
   });
 
   it('locks the to-visit flag after the trial, but lets it be taken off', async () => {

@@ -30,7 +30,9 @@ describe('the free limit', () => {
 
   it('knows a waiting link again, and lets it be discarded', async () => {
     const { device } = await afterTrial(30);
-    const { links: [{ itemId }] } = await device.share('https://example.org/a');
+    const {
+      links: [{ itemId }],
+    } = await device.share('https://example.org/a');
     const again = await device.share('https://example.org/a?utm_source=x');
     expect(again).toMatchObject({ duplicates: 1, waiting: 0 });
     expect(await device.api.followLinks(again.links)).toMatchObject([{ state: 'waiting' }]);
@@ -44,7 +46,9 @@ describe('the free limit', () => {
     const receipt = await device.share(`Kissa Hoshi ${links(1)}`);
     await device.api.purchase('premium-monthly');
     await device.app.idle();
-    expect(await device.api.followLinks(receipt.links)).toMatchObject([{ state: 'saved', cards: [{ title: 'Kissa Hoshi' }] }]);
+    expect(await device.api.followLinks(receipt.links)).toMatchObject([
+      { state: 'saved', cards: [{ title: 'Kissa Hoshi' }] },
+    ]);
   });
 
   it('gives a freed slot to a waiting link only once Undo has expired', async () => {

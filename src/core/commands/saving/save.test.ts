@@ -7,20 +7,34 @@ describe('saving', () => {
   it('makes a card at once, under its host name', async () => {
     const { share, api } = await startDevice();
     expect(await share('https://www.example.com/cafe')).toMatchObject({ saved: 1, duplicates: 0, waiting: 0 });
-    expect((await api.listCards({})).cards).toMatchObject([{ title: 'example.com', fetchStatus: 'pending', sourceKind: 'web' }]);
+    expect((await api.listCards({})).cards).toMatchObject([
+      { title: 'example.com', fetchStatus: 'pending', sourceKind: 'web' },
+    ]);
   });
 
   it('titles an item by the text shared with it', async () => {
     const device = await startDevice();
-    const { links: [{ itemId }] } = await device.share('喫茶ほし\nhttps://example.jp/x。');
-    expect(await device.item(itemId!)).toMatchObject({ url: 'https://example.jp/x', title: '喫茶ほし', sharedText: '喫茶ほし' });
+    const {
+      links: [{ itemId }],
+    } = await device.share('喫茶ほし\nhttps://example.jp/x。');
+    expect(await device.item(itemId!)).toMatchObject({
+      url: 'https://example.jp/x',
+      title: '喫茶ほし',
+      sharedText: '喫茶ほし',
+    });
   });
 
   it('pins a map link with no request', async () => {
     const device = await startDevice();
-    const { links: [{ itemId }] } = await device.share('geo:0,0?q=35.6586,139.7454(Tokyo Tower)');
+    const {
+      links: [{ itemId }],
+    } = await device.share('geo:0,0?q=35.6586,139.7454(Tokyo Tower)');
     const item = await device.item(itemId!);
-    expect(item).toMatchObject({ title: 'Tokyo Tower', fetchStatus: 'done', pin: { lat: 35.6586, lng: 139.7454, precision: 'exact' } });
+    expect(item).toMatchObject({
+      title: 'Tokyo Tower',
+      fetchStatus: 'done',
+      pin: { lat: 35.6586, lng: 139.7454, precision: 'exact' },
+    });
     expect(item.url).toMatch(/^https:/);
     expect(await device.sql('select * from fetchJobs')).toEqual([]);
   });
@@ -30,7 +44,9 @@ describe('saving', () => {
     const first = await device.share('https://www.instagram.com/reel/Cabc123XYZ_/?igsh=1');
     const second = await device.share('https://instagram.com/reel/Cabc123XYZ_');
     expect(second).toMatchObject({ saved: 0, duplicates: 1 });
-    expect(await device.api.followLinks(second.links)).toMatchObject([{ state: 'duplicate', cards: [{ id: first.links[0].itemId }] }]);
+    expect(await device.api.followLinks(second.links)).toMatchObject([
+      { state: 'duplicate', cards: [{ id: first.links[0].itemId }] },
+    ]);
     expect(await device.count()).toBe(1);
   });
 
