@@ -1,14 +1,11 @@
+import { decodeHTMLAttribute } from 'entities/decode';
 import { Parser } from 'htmlparser2';
 import type { Source } from './source';
 
 export type Attributes = Record<string, string | undefined>;
 
-export interface Tag {
-  name: string;
-  attributes: Attributes;
-}
-
 const TAG_PART = /=\s{0,9}(?:"[^"]*"|'[^']*')|>/g;
+const ATTRIBUTE = /([^\s"'>/=]+)(?:\s{0,9}=\s{0,9}(?:"([^"]*)"|'([^']*)'|([^\s>]*)))?/g;
 const ELEMENT_START = /<([a-z][a-z\d]*)/iy;
 const LONGEST_TEXT = 5_000;
 
@@ -31,16 +28,21 @@ export function closingTag(raw: string, name: string, from: number): number {
   return raw.length;
 }
 
-export function tagsIn(html: string): Tag[] {
-  const tags: Tag[] = [];
-  new Parser({ onopentag: (name, attributes) => tags.push({ name, attributes }) }).end(html);
-  return tags;
+/** The attributes of one opening tag. A parser made for each tag would cost more than the rest of the page. */
+export function attributesOf(tag: string): Attributes {
+  const attributes: Attributes = {};
+  ATTRIBUTE.lastIndex = 0;
+  for (let found = ATTRIBUTE.exec(tag); found; found = ATTRIBUTE.exec(tag)) {
+    const value = found[2] ?? found[3] ?? found[4] ?? '';
+    attributes[found[1]?.toLowerCase() ?? ''] ??= value.includes('&') ? decodeHTMLAttribute(value) : value;
+  }
+  return attributes;
 }
 
 /** The attributes of the tag that starts at `from`; none if it is longer than `longest`. */
 export function attributesAt(source: Source, from: number, longest: number): Attributes {
   const length = tagEnd(source.raw.slice(from, from + longest), 0);
-  return tagsIn(source.text(from, from + length))[0]?.attributes ?? {};
+  return length < longest ? attributesOf(source.text(from, from + length)) : {};
 }
 
 /** What a reader sees of a piece of markup, with its line breaks. */

@@ -1,5 +1,5 @@
 import { decodeHTML } from 'entities/decode';
-import { closingTag, tagEnd, tagsIn } from './elements';
+import { attributesOf, closingTag, tagEnd } from './elements';
 import type { Source } from './source';
 
 /** The few parts of a page that say what it is. */
@@ -17,19 +17,22 @@ export interface Outline {
 }
 
 const LANDMARK = /<(?:!--|(script|style|svg|textarea|title|meta|link|base|img|\/?article)(?=[\s>/]))/gi;
-const USEFUL_META = /title|description|image|thumbnail|og:|article:|geo\.|icbm|location:|contact_|refresh/i;
+const USEFUL_META =
+  /title|description|image(?!:[whta])|thumbnail|og:(?!image|locale|url)|published_time|geo\.|icbm|location:|contact_|refresh/i;
 const USEFUL_LINK = /image_src/i;
+const BASE = /^<base/i;
 const JSON_LD = /ld(?:\+|&#\w{2,4};)json/i;
 const MOST_TAGS = 500;
 const MOST_META = 400_000;
 const MOST_JSON_LD = 1_000_000;
 const LONGEST_TITLE = 20_000;
 
-function metaOf(html: string): Outline['meta'] {
+function metaOf(tags: string[]): Outline['meta'] {
   const meta: Outline['meta'] = new Map();
-  for (const { name, attributes } of tagsIn(html)) {
+  for (const tag of tags) {
+    const attributes = attributesOf(tag);
     const value = (attributes.content ?? attributes.href ?? attributes.value)?.trim();
-    const keys = name === 'base' ? name : (attributes.property ?? attributes.rel ?? attributes['http-equiv'] ?? '');
+    const keys = BASE.test(tag) ? 'base' : (attributes.property ?? attributes.rel ?? attributes['http-equiv'] ?? '');
     if (!value) continue;
     for (const key of new Set(`${keys} ${attributes.name ?? ''}`.toLowerCase().match(/\S+/g)?.slice(0, 4))) {
       meta.set(key, [...(meta.get(key) ?? []), value]);
@@ -86,7 +89,7 @@ export function outlineOf(source: Source): Outline {
       }
     }
   }
-  return { source, title, meta: metaOf(tags.join('')), jsonLd, images, articleEdges };
+  return { source, title, meta: metaOf(tags), jsonLd, images, articleEdges };
 }
 
 /** The first value under the first of these names that the page has. */

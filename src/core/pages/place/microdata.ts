@@ -7,6 +7,8 @@ const PLACE_PROPERTY = /prop(?:erty)?=["']?(?:v:|schema:)?(?:streetAddress|stree
 /** The start of any thing but the page's own furniture. */
 const SCOPE =
   /\s(?:itemtype|typeof)=(?![^\s>]{0,40}(?:WebPage|WebSite|WP[A-Z]|Breadcrumb|ListItem|Navigation|ImageObject))/;
+/** Only the nesting of these tags matters, and their attributes are most of a page. */
+const UNMARKED_TAG = /<([a-z][a-z\d]*)\s(?![^<>]*(?:item(?:prop|scope|type)|property=|typeof=|rel=))[^<>]*>/g;
 /** Roles that are never the page's subject, even when what holds them lies outside the part that is parsed. */
 const CREDITS = /^(?:publisher|author|creator|provider|seller|brand|copyrightHolder|sourceOrganization)$/;
 /** How far from an address its owner's other properties are looked for. Parsing a whole page is too slow. */
@@ -75,7 +77,7 @@ function parse(html: string): Thing[] {
       if (text.trim()) state(pending.owner, pending.names, text.slice(0, LONGEST_VALUE));
     },
   });
-  parser.end(html);
+  parser.end(html.replace(UNMARKED_TAG, '<$1>'));
   return things;
 }
 

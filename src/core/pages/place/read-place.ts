@@ -77,9 +77,10 @@ function withGeoTags(page: Page, place: StatedPlace | null, heading: string): St
   return isNamed ? statedPlace(label, '', pin) : null;
 }
 
-/** Social sites, big shops and recipes have the largest pages, and no place worth searching them for. */
+/** Social sites, shops, recipes and news have the largest pages, and no place worth searching them for. */
 const mayMarkUpPlace = (page: Page): boolean =>
-  sourceKindOf(page.url.href) === 'web' && !page.things.some((thing) => hasType(thing, /^Recipe$/));
+  sourceKindOf(page.url.href) === 'web' &&
+  !page.things.some((thing) => hasType(thing, /^(?:Recipe|Product|NewsArticle)$/));
 
 /** The place that the page is about, never its publisher's office. */
 export function placeOf(page: Page, title: string): StatedPlace | null {
