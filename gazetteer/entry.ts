@@ -7,9 +7,12 @@ export interface Entry {
   parent?: Entry;
   en: string;
   ja?: string;
+  kana?: string;
   point?: Point;
   fame: number;
   detail?: string;
+  /** A town's chome, named by number, and hamlets, named by key. */
+  parts?: { name: string; point: Point }[];
   reachKm?: number;
   postcodes?: Set<number>;
   keys: Map<string, Form>;
@@ -31,3 +34,6 @@ export function addKeys(entry: Entry, form: Form, keys: string[]): void {
 }
 
 export const ancestorsOf = ({ parent }: Entry): Entry[] => (parent ? [parent, ...ancestorsOf(parent)] : []);
+
+export const pointOrParents = ({ point, parent }: Entry): Point | undefined =>
+  point ?? (parent && pointOrParents(parent));

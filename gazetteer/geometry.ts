@@ -22,6 +22,11 @@ export function middleOf(points: Point[]): Point | undefined {
   return { lat: median('lat'), lng: median('lng') };
 }
 
+export const meanOf = (points: Point[]): Point => ({
+  lat: points.reduce((sum, { lat }) => sum + lat, 0) / points.length,
+  lng: points.reduce((sum, { lng }) => sum + lng, 0) / points.length,
+});
+
 /** How far from `centre` the points extend, outliers aside. */
 export const reachOf = (centre: Point, points: Point[]): number =>
   Math.ceil(
@@ -32,24 +37,27 @@ export const reachOf = (centre: Point, points: Point[]): number =>
       ),
   );
 
+const CELL_DEGREES = 0.03;
+const KM_PER_DEGREE = 111.2;
+
 /** Returns a function that lists the things within some kilometres of a point in Japan, nearest first. */
 export function indexByPoint<T extends { point: Point }>(things: T[]): (point: Point, km: number) => T[] {
-  const CELL_DEGREES = 0.05;
-  const NARROWEST_CELL_KM = 3.8;
   const cellOf = (degrees: number): number => Math.floor(degrees / CELL_DEGREES);
-  const cells = Map.groupBy(things, ({ point }) => `${cellOf(point.lat)} ${cellOf(point.lng)}`);
+  const idOf = (row: number, column: number): number => row * 10_000 + column;
+  const cells = Map.groupBy(things, ({ point }) => idOf(cellOf(point.lat), cellOf(point.lng)));
 
-  return (point, km) => {
-    const rings = Math.ceil(km / NARROWEST_CELL_KM);
-    const found: { thing: T; distance: number }[] = [];
-    for (let north = -rings; north <= rings; north++) {
-      for (let east = -rings; east <= rings; east++) {
-        for (const thing of cells.get(`${cellOf(point.lat) + north} ${cellOf(point.lng) + east}`) ?? []) {
-          const distance = kmBetween(point, thing.point);
-          if (distance <= km) found.push({ thing, distance });
+  // The map is taken as flat: this runs many millions of times, over a few kilometres.
+  return ({ lat, lng }, km) => {
+    const [degrees, narrowing] = [km / KM_PER_DEGREE, Math.cos((lat * Math.PI) / 180)];
+    const found: { thing: T; squared: number }[] = [];
+    for (let row = cellOf(lat - degrees); row <= cellOf(lat + degrees); row++) {
+      for (let column = cellOf(lng - degrees / narrowing); column <= cellOf(lng + degrees / narrowing); column++) {
+        for (const thing of cells.get(idOf(row, column)) ?? []) {
+          const squared = (thing.point.lat - lat) ** 2 + ((thing.point.lng - lng) * narrowing) ** 2;
+          if (squared <= degrees ** 2) found.push({ thing, squared });
         }
       }
     }
-    return found.sort((a, b) => a.distance - b.distance).map(({ thing }) => thing);
+    return found.sort((a, b) => a.squared - b.squared).map(({ thing }) => thing);
   };
 }

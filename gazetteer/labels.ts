@@ -3,7 +3,7 @@ import { isLocated, type Entry, type LocatedEntry } from './entry';
 
 /** A zoom-0 map is 512 pixels wide, so a name gets a square of 128. */
 const SQUARES_ACROSS = 4;
-const SMALLEST_CITY = 5000;
+const SMALLEST_CITY = 8000;
 const FIRST_STATION_ZOOM = 10;
 
 function firstZoomOf({ kind, fame, ja }: Entry): number | null {

@@ -1,4 +1,4 @@
-import type { GeoName } from './geonames';
+import type { GeoName } from './geoname';
 
 /** The digits that postcodes begin with in each region, by GeoNames' code for it. */
 const BY_REGION: Record<string, Record<string, string>> = {

@@ -1,21 +1,32 @@
 import { DatabaseSync } from 'node:sqlite';
-import type { Point } from '../src/core/model';
-import { FIRST_TOWN, FORMS, KINDS, TABLES, UNITS_PER_DEGREE } from '../src/core/places/gazetteer/schema';
+import { PRECISIONS, type Point } from '../src/core/model';
+import { kmBetween } from '../src/core/places/gazetteer/places';
+import { FIRST_TOWN, FORMS, KINDS, packParts, TABLES, toUnits } from '../src/core/places/gazetteer/schema';
 import type { SqlValue } from '../src/core/ports';
 import { readCountries } from './countries';
 import { ancestorsOf, type Entry } from './entry';
-import { readGeoNames } from './geonames';
+import { readGeoNames } from './world-lists';
 import { readJapan } from './japan';
 import type { GeoloniaArea } from './japan/geolonia';
 import { labelZooms } from './labels';
-import { readWorld, type Zip } from './world';
+import type { PostalArea } from './postal-areas';
+import { readWorld } from './world';
 
 type Rows = Record<keyof typeof TABLES, SqlValue[][]>;
 
-const units = (point?: Point): SqlValue[] =>
-  point ? [point.lat, point.lng].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)) : [null, null];
+const units = (point?: Point): SqlValue[] => (point ? [toUnits(point.lat), toUnits(point.lng)] : [null, null]);
 
-function rowsOf(entries: Entry[], zips: Zip[]): Rows {
+/** A hamlet nearer than this to its town's point would add nothing but size. */
+const DISTINCT_HAMLET_KM = 0.4;
+
+function detailOf({ detail, parts = [], point }: Entry): SqlValue {
+  if (!point || parts.length === 0) return detail ?? null;
+  const offset = (part: Point, axis: keyof Point): number => toUnits(part[axis]) - toUnits(point[axis]);
+  const distinct = parts.filter((part) => Number(part.name) || kmBetween(part.point, point) > DISTINCT_HAMLET_KM);
+  return packParts(distinct.map((part) => [part.name, offset(part.point, 'lat'), offset(part.point, 'lng')])) || null;
+}
+
+function rowsOf(entries: Entry[], postalAreas: PostalArea[]): Rows {
   const towns = entries.filter(({ kind }) => kind === 'town');
   const others = entries.filter(({ kind }) => kind !== 'town').sort((a, b) => b.fame - a.fame);
   if (others.length >= FIRST_TOWN) throw new Error(`${others.length} places do not fit below FIRST_TOWN.`);
@@ -32,16 +43,21 @@ function rowsOf(entries: Entry[], zips: Zip[]): Rows {
 
   const all = [...ids];
   return {
-    places: all.map(([{ kind, parent, en, ja, point, fame, detail }, id]) => [
-      ...[id, KINDS.indexOf(kind), idOf(parent), en, ja ?? null],
-      ...[...units(point), fame, detail ?? null],
-    ]),
+    places: all.map(([entry, id]) => {
+      const { kind, parent, en, ja, point, fame } = entry;
+      return [id, KINDS.indexOf(kind), idOf(parent), en, ja ?? null, ...units(point), fame, detailOf(entry)];
+    }),
     areas: all.flatMap(([entry, id]) =>
       entry.reachKm === undefined ? [] : [[id, entry.reachKm, ...(townRanges.get(entry) ?? [null, null])]],
     ),
     names: all.flatMap(([{ keys }, id]) => [...keys].map(([key, form]) => [key, id, FORMS.indexOf(form)])),
     postcodes: all.flatMap(([{ postcodes = [] }, id]) => [...postcodes].map((code) => [code, id])),
-    zips: zips.map(({ code, state, point }) => [code, idOf(state), ...units(point)]),
+    postal_areas: postalAreas.map(({ code, place, point, precision }) => [
+      code,
+      idOf(place),
+      ...units(point),
+      PRECISIONS.indexOf(precision),
+    ]),
     labels: [...labelZooms(others)].map(([entry, zoom]) => [zoom, ...units(entry.point), idOf(entry)]),
   };
 }
@@ -52,10 +68,10 @@ export async function writeGazetteer(path: string, geolonia: GeoloniaArea[]): Pr
   const countries = readCountries();
   const world = readWorld(geoNames, countries);
   const japan = await readJapan(countries.get('JP') as Entry, geoNames, geolonia);
-  const tables = rowsOf([...countries.values(), ...japan, ...world.entries], world.zips);
+  const tables = rowsOf([...countries.values(), ...japan, ...world.entries], world.postalAreas);
 
   const database = new DatabaseSync(':memory:');
-  database.exec('BEGIN');
+  database.exec('PRAGMA page_size = 8192; BEGIN');
   for (const [table, rows] of Object.entries(tables)) {
     database.exec(`CREATE TABLE ${table} ${TABLES[table as keyof Rows]}`);
     const insert = database.prepare(`INSERT INTO ${table} VALUES (${rows[0]?.map(() => '?').join()})`);

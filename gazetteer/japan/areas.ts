@@ -23,12 +23,18 @@ const KANA_ENDINGS: Record<string, RegExp> = {
   村: /(?:ムラ|ソン)$/,
 };
 const COUNTY = /^(?:.+?郡|三宅島|八丈島)(?=.+[町村]$)/;
-const COUNTY_KANA = /^.+?(?:グン|ジマ(?=ミヤケ|ハチジョウ))/;
+const COUNTY_KANA = /^.+(?:グン|ジマ(?=ミヤケ|ハチジョウ))/;
 
 function areaNamed(kind: Entry['kind'], parent: Entry, { kanji, kana }: Name): Entry {
   const ending = KANA_ENDINGS[kanji.slice(-1)];
   const short = ending ? { kanji: kanji.slice(0, -1), kana: kana.replace(ending, '') } : { kanji, kana };
-  const area = newEntry({ kind, parent, ja: kanji, en: `${signName(short.kana)}${kind === 'ward' ? '-ku' : ''}` });
+  const area = newEntry({
+    kind,
+    parent,
+    ja: kanji,
+    kana,
+    en: `${signName(short.kana)}${kind === 'ward' ? '-ku' : ''}`,
+  });
   const otherReadings = { 町: ['チョウ', 'マチ'], 村: ['ムラ', 'ソン'] }[kanji.slice(-1)] ?? [];
   addKeys(area, 'full', [nameKey(kanji), ...[kana, ...otherReadings.map((end) => short.kana + end)].map(kanaKey)]);
   addKeys(area, 'short', [short.kanji.length > 1 ? nameKey(short.kanji) : '', kanaKey(short.kana)]);

@@ -3,7 +3,7 @@ import { kmBetween } from '../../src/core/places/gazetteer/places';
 import { hasJapaneseScript } from '../../src/core/places/gazetteer/spelling';
 import { nameKey } from '../../src/core/places/gazetteer/words';
 import { addKeys, ancestorsOf, newEntry, type Entry } from '../entry';
-import type { GeoNames } from '../geonames';
+import type { GeoNames } from '../geoname';
 import { latinKey } from './romaji';
 
 const SAME_PLACE_KM = 25;

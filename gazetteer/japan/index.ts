@@ -1,12 +1,13 @@
 import { ancestorsOf, isLocated, type Entry } from '../entry';
 import { middleOf, reachOf } from '../geometry';
-import type { GeoNames } from '../geonames';
+import type { GeoNames } from '../geoname';
 import { readAreas } from './areas';
 import { readDistricts } from './districts';
 import type { GeoloniaArea } from './geolonia';
 import { readPostalRows } from './postal';
-import { loadReader } from './readings';
+import { loadDictionary } from './readings';
 import { readStations } from './stations';
+import { pullTowardsPeople, separateNamesakes } from './town-points';
 import { readTowns } from './towns';
 
 /** Stand-ins for a population and an extent that no source gives. */
@@ -33,11 +34,12 @@ function measure(areas: Entry[], towns: Entry[]): void {
 
 /** Every place in Japan. The towns of each area are next to each other. */
 export async function readJapan(japan: Entry, geoNames: GeoNames, geolonia: GeoloniaArea[]): Promise<Entry[]> {
-  const read = await loadReader();
+  const dictionary = await loadDictionary();
   const { areas, postalAreas } = readAreas(readPostalRows(), japan);
-  const towns = readTowns(postalAreas, geolonia, read);
+  const towns = separateNamesakes(readTowns(postalAreas, geolonia, dictionary));
   const districts = readDistricts(geoNames, areas, towns);
-  const stations = readStations(areas, towns, read);
+  const stations = readStations(areas, towns, dictionary);
+  if (geolonia.length > 0) pullTowardsPeople(towns, stations);
   measure(areas, towns);
   return [...areas, ...districts, ...stations, ...towns];
 }

@@ -2,26 +2,57 @@ import { createRequire } from 'node:module';
 import { promisify } from 'node:util';
 import { packagePath } from '../packages';
 
-export interface Token {
-  kanji: string;
-  kana: string;
+/** One way to read the characters of a name from `start` up to `end`. The lower the cost, the likelier. */
+export interface Piece {
+  start: number;
+  end: number;
+  sound: string;
+  cost: number;
 }
 
-/** Splits a name into words with their likeliest readings. */
-export type Reader = (name: string) => Token[];
+export interface Dictionary {
+  /** The likeliest reading, in kana. */
+  read(name: string): string;
+  /** Every word that the dictionary finds anywhere in the name. */
+  piecesOf(name: string): Piece[];
+}
 
 interface Tokenizer {
   tokenize(text: string): { surface_form: string; reading?: string }[];
+  getLattice(text: string): {
+    nodes_end_at: ({ type: string; name: number; start_pos: number; length: number; cost: number }[] | undefined)[];
+  };
+  token_info_dictionary: { getFeatures(name: number): string };
 }
 
 interface Kuromoji {
   builder(options: { dicPath: string }): { build(done: (error: Error | null, tokenizer: Tokenizer) => void): void };
 }
 
-export async function loadReader(): Promise<Reader> {
+const READING_FEATURE = 8;
+/** Brings IPADIC's costs, of some thousands a word, to about one. */
+const COST_SCALE = 8000;
+
+export async function loadDictionary(): Promise<Dictionary> {
   const kuromoji = createRequire(import.meta.url)('kuromoji') as Kuromoji;
   const builder = kuromoji.builder({ dicPath: packagePath('kuromoji', 'dict') });
   const tokenizer = await promisify(builder.build.bind(builder))();
-  return (name) =>
-    tokenizer.tokenize(name).map(({ surface_form: kanji, reading }) => ({ kanji, kana: reading ?? kanji }));
+  return {
+    read: (name) =>
+      tokenizer
+        .tokenize(name)
+        .map((token) => token.reading ?? token.surface_form)
+        .join(''),
+    piecesOf: (name) =>
+      tokenizer
+        .getLattice(name)
+        .nodes_end_at.flatMap((nodes) => nodes ?? [])
+        .filter(({ type }) => type === 'KNOWN')
+        .map((node) => {
+          const features = tokenizer.token_info_dictionary.getFeatures(node.name).split(',');
+          const cost = Math.max(node.cost / COST_SCALE, 0.6) + (features.includes('地域') ? 0 : 0.35);
+          const start = node.start_pos - 1;
+          return { start, end: start + node.length, sound: features[READING_FEATURE] ?? '', cost };
+        }),
+  };
 }

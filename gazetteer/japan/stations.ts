@@ -2,12 +2,11 @@ import { createRequire } from 'node:module';
 import type { Point } from '../../src/core/model';
 import { kmBetween } from '../../src/core/places/gazetteer/places';
 import { nameKey } from '../../src/core/places/gazetteer/words';
-import { addKeys, ancestorsOf, isLocated, newEntry, type Entry, type LocatedEntry } from '../entry';
+import { addKeys, ancestorsOf, isLocated, newEntry, pointOrParents, type Entry, type LocatedEntry } from '../entry';
 import { indexByPoint } from '../geometry';
-import type { Reader } from './readings';
+import type { Dictionary } from './readings';
 import { kanaKey, signName } from './romaji';
 import { stationReader } from './station-readings';
-import type { Town } from './towns';
 
 interface Stop {
   name: string;
@@ -39,20 +38,20 @@ function readStops(): Stop[] {
 }
 
 /** A town with no point takes that of the station named after it, unless another town nearby has the name too. */
-function placeTownsByStops(towns: Town[], stops: Stop[]): void {
+function placeTownsByStops(towns: Entry[], stops: Stop[]): void {
   const byKey = Map.groupBy(towns, ({ ja = '' }) => nameKey(ja).replace(/(?<=..)町$/, ''));
   for (const { name, point } of stops) {
     const key = nameKey(name.replace(OPERATOR, '')).replace(/(?<=..)(?:町|\d+丁目)$/, '');
-    const distance = (town: Town): number => kmBetween(ancestorsOf(town).find(isLocated)?.point ?? point, point);
+    const distance = (town: Entry): number => kmBetween(pointOrParents(town) ?? point, point);
     const [town, other] = byKey.get(key)?.filter((namesake) => distance(namesake) < 20) ?? [];
     if (town && !other && distance(town) < 12) town.point ??= point;
   }
 }
 
-export function readStations(areas: Entry[], towns: Town[], read: Reader): LocatedEntry[] {
+export function readStations(areas: Entry[], towns: Entry[], dictionary: Dictionary): LocatedEntry[] {
   const stops = readStops();
   placeTownsByStops(towns, stops);
-  const readingsOf = stationReader(towns, read);
+  const readingsOf = stationReader([...areas, ...towns], dictionary);
   const stopsNear = indexByPoint(stops);
   const townsNear = indexByPoint(towns.filter(isLocated));
   const areasNear = indexByPoint(areas.filter(({ kind }) => kind !== 'prefecture').filter(isLocated));

@@ -12,6 +12,8 @@ export const DATA_CREDITS: readonly { name: string; licence: string; url: string
     licence: 'No copyright claimed',
     url: 'https://www.post.japanpost.jp/zipcode/download.html',
   },
+  { name: 'SimpleMaps World Cities', licence: 'CC BY 4.0', url: 'https://simplemaps.com/data/world-cities' },
+  { name: 'La Poste (French postcodes)', licence: 'ODbL 1.0', url: 'https://www.npmjs.com/package/codes-postaux' },
   { name: '駅データ.jp (stations)', licence: 'ekidata.jp terms of use', url: 'https://ekidata.jp/' },
   {
     name: 'kuromoji.js and IPADIC (readings)',

@@ -1,5 +1,6 @@
 import { LIMITS } from '../../model';
-import { countryNamed, locateAbroad } from './abroad';
+import { locateAbroad } from './abroad';
+import { countryNamed } from './country';
 import { locateInJapan } from './japan';
 import { findMentions } from './mentions';
 import { isAbroad, type GazetteerFile } from './places';
@@ -21,17 +22,14 @@ export async function locate(file: GazetteerFile, address: string): Promise<Foun
   const country = countryNamed(words, mentions);
   const saysJapan = country?.place.detail === 'JP';
 
-  const abroad = saysJapan
-    ? null
-    : await locateAbroad(
-        file,
-        words,
-        mentions.filter(({ place }) => isAbroad(place)),
-        country,
-      );
+  const inCountry = mentions.filter(({ place }) =>
+    country ? place.within.includes(country.place.id) : isAbroad(place),
+  );
+  const abroad = saysJapan ? null : await locateAbroad(file, { words, mentions: inCountry, country });
   if (country && !saysJapan && (abroad || words[country.start]?.script === 'letters')) return abroad;
 
   const japan = await locateInJapan(file, {
+    written: address,
     words,
     mentions: mentions.filter(({ place }) => !isAbroad(place)),
     postcode: postcode ? Number(postcode) : null,

@@ -1,4 +1,5 @@
 /** Finds the most specific place in Japan that agrees with the rest of an address. */
+import { fillsClause } from './clauses';
 import { chomeOf, houseNumberAt } from './house-numbers';
 import { areaClues, isArea, landmarkClues, townClues, type Clue } from './japanese-clues';
 import { findTowns, type Mention } from './mentions';
@@ -6,9 +7,10 @@ import { pinAt, withinTown } from './pins';
 import { kmBetween, placesWithPostcode, type GazetteerFile, type IdRange, type Place } from './places';
 import type { Answer, Found } from './results';
 import { FIRST_TOWN } from './schema';
-import { overlap, textOf, type Word } from './words';
+import { covers, overlap, textOf, type Word } from './words';
 
 interface JapaneseAddress {
+  written: string;
   words: Word[];
   mentions: Mention[];
   postcode: number | null;
@@ -27,11 +29,13 @@ interface Reading {
 const EVERY_TOWN: IdRange = [FIRST_TOWN, FIRST_TOWN * 10];
 /** What may be left over in a text that is only the name of a place. */
 const FILLER =
-  /^(?:日本国?|周辺|付近|近く|界隈|えりあ|駅前?|[東西南北]口|丁目?|番地?|号|japan|jp|near|in|area|station|chome|jr)*$/;
+  /^(?:日本国?|周辺|付近|近く|界隈|えりあ|[ぁ-ゖー]{0,12}駅前?|[東西南北]口|丁目?|番地?|号|japan|jp|near|in|area|chome|jr)*$/;
 /** Names that are everyday words too, and mean no one place when they stand alone. */
 const COMMON_WORD =
   /^(?:[東西南北中上下港緑泉旭森]|中央|駅前|本町|新町|市役所前?|公園|chuo|kita|minami|higashi|nishi|naka)$/;
 const SAME_PLACE_KM = 10;
+/** A town's name in romaji of this length is no chance match. */
+const DISTINCTIVE_LETTERS = 11;
 
 /** How far a place agrees with an area, from 0 to 1. Stations are placed by distance, and may be just over a border. */
 function agreement(place: Place, area: Place): number {
@@ -72,12 +76,12 @@ function explainsAll(words: Word[], { place, clue, areas }: Reading): boolean {
   const isBlockNumber = number !== null && (words[number + 1]?.gap === 'hyphen' || words[number + 1]?.text === '丁');
   const end = isBlockNumber && words[0]?.script === 'japanese' ? number : words.length;
   const unread = words.filter(
-    (word, at) => at < end && word.script !== 'digits' && !clues.some((span) => span.start <= at && at < span.end),
+    (word, at) => at < end && word.script !== 'digits' && !clues.some((span) => covers(span, at)),
   );
   return FILLER.test(textOf(unread));
 }
 
-function isBelievable(reading: Reading, { words, saysJapan }: JapaneseAddress, allAreas: Clue[]): boolean {
+function isBelievable(reading: Reading, { words, saysJapan }: JapaneseAddress, surroundings: Clue[]): boolean {
   const { place, clue, areas, hasPostcode } = reading;
   const whole = explainsAll(words, reading);
   if (place.kind === 'prefecture')
@@ -88,14 +92,27 @@ function isBelievable(reading: Reading, { words, saysJapan }: JapaneseAddress, a
   if (areas.length > 0) {
     return whole || saysJapan || clue.formal || areas.length > 1 || houseNumberAt(words, clue) !== null;
   }
-  const contradicted = allAreas.some((area) => area.formal && !overlap(area, clue));
-  if (contradicted || COMMON_WORD.test(textOf(words, clue.start, clue.end))) return false;
-  return whole || clue.formal || (saysJapan && (isArea(clue) || houseNumberAt(words, clue) !== null));
+  const contradicted = surroundings.some(
+    (other) =>
+      !overlap(other, clue) &&
+      (isArea(other)
+        ? other.formal || other.end === clue.start || fillsClause(words, other)
+        : place.kind === 'town' && fillsClause(words, other) && kmBetween(other.place, place) > SAME_PLACE_KM),
+  );
+  const name = textOf(words, clue.start, clue.end);
+  if (contradicted || COMMON_WORD.test(name)) return false;
+  if (whole || clue.formal) return true;
+  const distinctive = clue.form === 'full' && name.length >= DISTINCTIVE_LETTERS;
+  return saysJapan && (isArea(clue) || distinctive || fillsClause(words, clue) || houseNumberAt(words, clue) !== null);
 }
 
 /** The best reading, unless another as good, of a place about as well known, lies far from it. */
-function unrivalled(readings: Reading[]): Reading | null {
-  const standing = ({ score, place }: Reading): number => score + Math.log10(place.fame + 1000) / 2;
+function unrivalled(readings: Reading[], written: string): Reading | null {
+  // 湯川 and 湯の川 share a key, and are two stations.
+  const standing = ({ score, place }: Reading): number =>
+    score +
+    Math.log10(place.fame + 1000) / 2 +
+    (place.kind === 'station' && written.includes(`${place.ja}駅`) ? 1.5 : 0);
   const [best, ...others] = readings.sort((a, b) => standing(b) - standing(a));
   if (!best) return null;
   const margin = best.place.kind === 'town' ? 0.2 : 0.05;
@@ -130,13 +147,17 @@ export async function locateInJapan(file: GazetteerFile, address: JapaneseAddres
   const areas = areaClues(words, mentions);
   const posted = postcode === null ? [] : await placesWithPostcode(file, postcode);
   const towns = await findTowns(file, words, townRanges(areas, posted));
-  const clues = [...areas, ...landmarkClues(words, mentions, areas), ...townClues(words, towns, areas)];
+  const surroundings = [...areas, ...landmarkClues(words, mentions, areas)];
+  const clues = [...surroundings, ...townClues(words, towns, areas)];
 
   const readings = [
     ...clues.map((clue) => read(clue.place, clue, areas, posted)),
     ...posted.map((place) => read(place, null, areas, posted)),
   ];
-  const best = unrivalled(readings.filter((reading) => isBelievable(reading, address, areas)));
+  const best = unrivalled(
+    readings.filter((reading) => isBelievable(reading, address, surroundings)),
+    address.written,
+  );
   if (!best) return null;
   return { ...pinFor(words, best), pieces: best.areas.length + (best.clue ? 1 : 0) + (best.hasPostcode ? 1 : 0) };
 }

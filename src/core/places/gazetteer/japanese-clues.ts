@@ -1,7 +1,7 @@
 /** Decides which mentions of Japanese places are meant as such, and how much each says. */
 import { houseNumberAt } from './house-numbers';
-import type { Mention } from './mentions';
-import { isBreak, textOf, type Word } from './words';
+import { STATION_WORD, type Mention } from './mentions';
+import { isBreak, isInside, textOf, type Word } from './words';
 
 export interface Clue extends Mention {
   weight: number;
@@ -9,10 +9,12 @@ export interface Clue extends Mention {
   formal: boolean;
 }
 
-const STATION_WORD = /^(?:駅|station|sta|stn|eki)$/;
 const AREA_WORD = /^(?:city|ward|prefecture|pref|town|village|metropolis)$/;
 /** What may be written hard against the front of a station's name: a line, a company or a particle. */
 const BEFORE_STATION = /(?:[線鉄電急王成武阪海はのりら]|めとろ|都営|市営)$/;
+
+/** Kita-Senju is not Senju. */
+const PART_OF_NAME = /^(?:kita|minami|higashi|nishi|shin|kami|shimo|naka|moto|hon|oku)$/;
 
 export const isArea = ({ place: { kind } }: Mention): boolean =>
   kind === 'prefecture' || kind === 'municipality' || kind === 'ward';
@@ -34,11 +36,9 @@ const wordAfter = (words: Word[], { end }: Mention): string =>
 export function areaClues(words: Word[], mentions: Mention[]): Clue[] {
   const areas = mentions.filter(isArea);
   const inFull = areas.filter(({ form }) => form === 'full');
-  const insideAnother = ({ start, end }: Mention): boolean =>
-    inFull.some((other) => other.start <= start && end <= other.end && other.end - other.start > end - start);
 
   return areas.flatMap((area) => {
-    if (insideAnother(area)) return [];
+    if (inFull.some((longer) => isInside(area, longer))) return [];
     if (area.form === 'full') return clueFrom(words, area, true);
     if (AREA_WORD.test(wordAfter(words, area))) return clueFrom(words, { ...area, end: area.end + 1 }, true);
     return isBreak(words, area.start) || areas.some(({ end }) => end === area.start)
@@ -52,9 +52,13 @@ const opensName = (words: Word[], areas: Clue[], at: number): boolean =>
 
 /** Stations and districts. A station that is not called one stands for the district around it. */
 export function landmarkClues(words: Word[], mentions: Mention[], areas: Clue[]): Clue[] {
-  return mentions.flatMap((mention) => {
-    if (isArea(mention)) return [];
+  const landmarks = mentions.filter((mention) => !isArea(mention));
+  return landmarks.flatMap((mention) => {
     const { start, end, place, form } = mention;
+    const before = words[start]?.gap === 'comma' ? '' : textOf(words, start - 1, start);
+    if (landmarks.some((longer) => longer.end === end && isInside(mention, longer))) return [];
+    if (PART_OF_NAME.test(before) || (words[start]?.gap === 'hyphen' && /[a-z]/.test(before))) return [];
+
     const opens = opensName(words, areas, start);
     if (place.kind === 'station' && STATION_WORD.test(wordAfter(words, mention))) {
       const afterOperator = end - start > 1 && BEFORE_STATION.test(textOf(words, start - 3, start));

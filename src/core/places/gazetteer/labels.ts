@@ -2,7 +2,7 @@ import type { Bounds } from '../../model';
 import { nameColumn } from './naming';
 import { pointOf, type GazetteerFile } from './places';
 import type { Language, MapLabel } from './results';
-import { KINDS, LAST_LABEL_ZOOM, UNITS_PER_DEGREE } from './schema';
+import { KINDS, LAST_LABEL_ZOOM, toUnits } from './schema';
 
 const MOST_LABELS = 80;
 
@@ -19,13 +19,10 @@ export async function labelsIn(
   const rows = await file.execute(
     `SELECT ${nameColumn(language)} AS name, kind, shown.lat, shown.lng FROM (
        SELECT zoom, lat, lng, place FROM labels
-       WHERE zoom IN (SELECT value FROM json_each(?)) AND lat BETWEEN ? AND ? AND (lng - ?) % ${360 * UNITS_PER_DEGREE} <= ?
+       WHERE zoom IN (SELECT value FROM json_each(?)) AND lat BETWEEN ? AND ? AND (lng - ?) % ${toUnits(360)} <= ?
        ORDER BY zoom, place LIMIT ${MOST_LABELS}
      ) shown CROSS JOIN places ON id = place ORDER BY zoom, place`,
-    [
-      JSON.stringify(zooms),
-      ...[south, north, westEdge, width].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)),
-    ],
+    [JSON.stringify(zooms), ...[south, north, westEdge, width].map(toUnits)],
   );
   return rows.map((row, rank) => ({
     ...pointOf(row),

@@ -17,6 +17,7 @@ interface Spelling extends Span {
   altered?: boolean;
 }
 
+export const STATION_WORD = /^(?:駅|station|sta|stn|eki)$/;
 const LONGEST_NAME = { japanese: 14, letters: 6 };
 const KOREAN_SUFFIX = /(?:특별자치[시도]|특별시|광역시|[시군])$/;
 
@@ -28,7 +29,7 @@ function spellingsIn(words: Word[]): Spelling[] {
     for (let end = start + 1; end <= start + LONGEST_NAME[first.script]; end++) {
       const word = words[end - 1];
       if (!word || (key && word.gap === 'comma')) break;
-      if (word.script !== first.script && (word.script !== 'digits' || first.script === 'japanese')) break;
+      if (word.script !== first.script && word.script !== 'digits') break;
       key += word.text;
       if (word.script === 'japanese') spellings.push({ key, start, end, where: 'anywhere' });
       if (word.script !== 'letters') continue;
@@ -49,24 +50,53 @@ async function lookUp(file: GazetteerFile, spellings: Spelling[], ranges: IdRang
   );
 }
 
+const VOICING: Record<string, string> = {
+  k: 'g',
+  g: 'k',
+  s: 'z',
+  z: 's',
+  t: 'd',
+  d: 't',
+  h: 'b',
+  b: 'h',
+  sh: 'j',
+  j: 'sh',
+  ts: 'z',
+  f: 'b',
+};
+
+/** Locals and lists often disagree on whether one consonant is voiced: Fukasawa or Fukazawa. */
+function withOtherVoicing(spelling: Spelling): Spelling[] {
+  const { key, where, start, end } = spelling;
+  if (where !== 'japan' || end - start > 3 || key.length < 6) return [spelling];
+  const others = [...key.matchAll(/(?<=..[aiueon])(?:sh|ts|[kgsztdhbjf])(?=[aiueo])/g)].map(
+    ({ 0: consonant, index }) => key.slice(0, index) + VOICING[consonant] + key.slice(index + consonant.length),
+  );
+  return [spelling, ...others.map((other) => ({ ...spelling, key: other, altered: true }))];
+}
+
 /** Mentions of anything but Japan's towns, which share their names too widely to be looked up without an area. */
-export const findMentions = (file: GazetteerFile, words: Word[]): Promise<Mention[]> =>
-  lookUp(file, spellingsIn(words), [[0, FIRST_TOWN - 1]]);
+export function findMentions(file: GazetteerFile, words: Word[]): Promise<Mention[]> {
+  const spellings = spellingsIn(words).flatMap((spelling) =>
+    STATION_WORD.test(words[spelling.end]?.text ?? '') ? withOtherVoicing(spelling) : spelling,
+  );
+  return lookUp(file, spellings, [[0, FIRST_TOWN - 1]]);
+}
 
 /** People leave out a town's 町, add one, or read it the other way. */
-function withOtherEndings(words: Word[], spelling: Spelling): Spelling[] {
-  if (!isBreak(words, spelling.end)) return [spelling];
+function otherEndings(words: Word[], spelling: Spelling): Spelling[] {
+  if (!isBreak(words, spelling.end)) return [];
   const stem = spelling.key.replace(/(?:町|通り?|cho|machi)$/, '');
   const endings = spelling.where === 'japan' ? ['', 'cho', 'machi'] : ['', '町', '通', '通り'];
   const others = stem.length < 2 ? [] : endings.map((ending) => stem + ending).filter((key) => key !== spelling.key);
-  return [spelling, ...others.map((key) => ({ ...spelling, key, altered: true }))];
+  return others.map((key) => ({ ...spelling, key, altered: true }));
 }
 
 export function findTowns(file: GazetteerFile, words: Word[], ranges: IdRange[]): Promise<Mention[]> {
   const spellings = spellingsIn(words).filter(({ where }) => where !== 'abroad');
   return lookUp(
     file,
-    spellings.flatMap((spelling) => withOtherEndings(words, spelling)),
+    spellings.flatMap((spelling) => [...withOtherVoicing(spelling), ...otherEndings(words, spelling)]),
     ranges,
   );
 }

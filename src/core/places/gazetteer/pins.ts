@@ -1,7 +1,7 @@
 import type { Pin, Precision } from '../../model';
 import type { Place } from './places';
 import type { Found } from './results';
-import { UNITS_PER_DEGREE, unpackParts, type Kind } from './schema';
+import { toUnits, UNITS_PER_DEGREE, unpackParts, type Kind } from './schema';
 
 const PRECISION_OF: Record<Kind, Precision> = {
   station: 'station',
@@ -32,8 +32,7 @@ export function withinTown(place: Place, chome: number | null, following: string
   const part = block ?? hamlet;
   if (!part) return { place, pin };
 
-  const moved = (degrees: number, units: number): number =>
-    Math.round(degrees * UNITS_PER_DEGREE + units) / UNITS_PER_DEGREE;
+  const moved = (degrees: number, units: number): number => (toUnits(degrees) + units) / UNITS_PER_DEGREE;
   const point = { lat: moved(pin.lat, part[1]), lng: moved(pin.lng, part[2]) };
   return block
     ? { place, pin: { ...point, precision: 'block' }, chome: Number(block[0]) }

@@ -1,6 +1,6 @@
 /** Reads places from the file. Lists are bound as JSON, so that each statement is prepared once. */
 import { getDistance } from 'geolib';
-import type { Point } from '../../model';
+import { PRECISIONS, type Point, type Precision } from '../../model';
 import type { SqlConnection, SqlRow } from '../../ports';
 import { FIRST_TOWN, FORMS, KINDS, UNITS_PER_DEGREE, type Form, type Kind } from './schema';
 
@@ -10,6 +10,8 @@ export type IdRange = [first: number, last: number];
 export interface Place extends Point {
   id: number;
   kind: Kind;
+  /** Its name as it is written in Japanese, or ''. */
+  ja: string;
   /** The places that it lies in, from the nearest out. */
   within: number[];
   /** False if its point is only that of the area it lies in. */
@@ -27,7 +29,14 @@ export interface NamedPlace {
   place: Place;
 }
 
-export const PLACE_COLUMNS = `p.id, p.kind, p.parent, a.parent AS second, b.parent AS third, c.parent AS fourth,
+export interface PostalArea {
+  /** What names it: its state, or its main town. */
+  place: Place;
+  point: Point;
+  precision: Precision;
+}
+
+export const PLACE_COLUMNS = `p.id, p.kind, p.ja, p.parent, a.parent AS second, b.parent AS third, c.parent AS fourth,
   p.lat IS NOT NULL AS located, coalesce(p.lat, a.lat, b.lat) AS lat, coalesce(p.lng, a.lng, b.lng) AS lng,
   iif(p.id < ${FIRST_TOWN}, p.fame, a.fame) AS fame, p.detail, reach, first_town, last_town`;
 
@@ -48,6 +57,7 @@ function placeOf(row: SqlRow): Place {
   return {
     id: Number(row.id),
     kind: KINDS[Number(row.kind)] as Kind,
+    ja: String(row.ja ?? ''),
     within: [row.parent, row.second, row.third, row.fourth].filter((id) => typeof id === 'number'),
     ...pointOf(row),
     located: row.located === 1,
@@ -80,12 +90,16 @@ export async function placesWithPostcode(file: GazetteerFile, code: number): Pro
   return rows.map(placeOf);
 }
 
-/** The middle of a ZIP code of the United States, and its state. */
-export async function zipArea(file: GazetteerFile, code: number): Promise<{ point: Point; state: Place } | null> {
-  const [row] = await file.execute(
-    `SELECT n.lat AS zip_lat, n.lng AS zip_lng, ${PLACE_COLUMNS}
-     FROM (SELECT region AS place, lat, lng FROM zips WHERE code = ?) n ${PLACE_JOINS}`,
-    [code],
+/** The areas outside Japan that have this postcode, in any country. */
+export async function postalAreas(file: GazetteerFile, code: string): Promise<PostalArea[]> {
+  const rows = await file.execute(
+    `SELECT n.lat AS area_lat, n.lng AS area_lng, n.precision, ${PLACE_COLUMNS}
+     FROM postal_areas n ${PLACE_JOINS} WHERE n.code IN (?, ?)`,
+    [code, code.slice(0, 2).padEnd(code.length, '*')],
   );
-  return row ? { point: pointOf({ lat: row.zip_lat ?? 0, lng: row.zip_lng ?? 0 }), state: placeOf(row) } : null;
+  return rows.map((row) => ({
+    place: placeOf(row),
+    point: pointOf({ lat: Number(row.area_lat), lng: Number(row.area_lng) }),
+    precision: PRECISIONS[Number(row.precision)] as Precision,
+  }));
 }

@@ -21,6 +21,8 @@ export type Form = (typeof FORMS)[number];
 /** Degrees are stored as whole numbers of this fraction, about 11 m. */
 export const UNITS_PER_DEGREE = 10_000;
 
+export const toUnits = (degrees: number): number => Math.round(degrees * UNITS_PER_DEGREE);
+
 /**
  * Ids below this go to the best-known places first, so an index alone can rank them. Japan's towns follow, in the
  * order of their municipalities, so the towns of any area are one range of ids.
@@ -31,7 +33,7 @@ export const FIRST_TOWN = 300_000;
 export const LAST_LABEL_ZOOM = 14;
 
 /** A town's chome (named by number) or hamlet (named by key), and how many units north and east of the town it is. */
-export type TownPart = [name: string, north: number, east: number];
+type TownPart = [name: string, north: number, east: number];
 
 export const packParts = (parts: TownPart[]): string => parts.map((part) => part.join(',')).join(';');
 
@@ -43,15 +45,18 @@ export function unpackParts(packed: string): TownPart[] {
 }
 
 export const TABLES = {
-  // `fame` is the population, or its like for a station. `detail` is a town's parts, the postcode prefixes of a city
-  // or region, or a country's code. A place with no point of its own stands at its parent's.
+  // `fame` is the population, or its like for a station. `detail` is a town's parts, the postcode prefixes of a city,
+  // or a country's code. A place with no point of its own stands at its parent's.
   places: `(id INTEGER PRIMARY KEY, kind INTEGER NOT NULL, parent INTEGER, en TEXT NOT NULL, ja TEXT,
     lat INTEGER, lng INTEGER, fame INTEGER NOT NULL, detail TEXT)`,
   // `reach` is how many kilometres the area extends from its point.
   areas: '(place INTEGER PRIMARY KEY, reach INTEGER NOT NULL, first_town INTEGER, last_town INTEGER)',
   names: '(key TEXT, place INTEGER, form INTEGER NOT NULL, PRIMARY KEY (key, place)) WITHOUT ROWID',
   postcodes: '(code INTEGER, place INTEGER, PRIMARY KEY (code, place)) WITHOUT ROWID',
-  zips: '(code INTEGER PRIMARY KEY, region INTEGER NOT NULL, lat INTEGER NOT NULL, lng INTEGER NOT NULL)',
+  // Postcodes outside Japan, where 07**** is every one of six digits that begins 07.
+  // `precision` is a position in PRECISIONS.
+  postal_areas: `(code TEXT, place INTEGER, lat INTEGER NOT NULL, lng INTEGER NOT NULL, precision INTEGER NOT NULL,
+    PRIMARY KEY (code, place)) WITHOUT ROWID`,
   // `zoom` is the first at which the name has room.
   labels: '(zoom INTEGER, lat INTEGER, lng INTEGER, place INTEGER, PRIMARY KEY (zoom, lat, lng, place)) WITHOUT ROWID',
 } as const;

@@ -13,7 +13,7 @@ import {
   type NamedPlace,
 } from './places';
 import type { Found, GeocodedPlace, Language } from './results';
-import { UNITS_PER_DEGREE } from './schema';
+import { toUnits } from './schema';
 import { romajiKey } from './spelling';
 import { nameKey } from './words';
 
@@ -34,7 +34,7 @@ function prefixesOf(typed: string): { written: string; romaji: string | null } {
 async function beginningWith(file: GazetteerFile, prefix: string, near?: Point): Promise<NamedPlace[]> {
   const range = 'SELECT key, place, form FROM names WHERE key >= ? AND key < ?';
   const bounds = [prefix, `${prefix}\uffff`];
-  const point = near ? [near.lat, near.lng].map((degrees) => Math.round(degrees * UNITS_PER_DEGREE)) : [0, 0];
+  const point = near ? [near.lat, near.lng].map(toUnits) : [0, 0];
   const rows = await file.execute(
     `SELECT n.key, n.form, ${PLACE_COLUMNS} FROM (
        SELECT * FROM (${range} ORDER BY place LIMIT ${CANDIDATES})

@@ -6,14 +6,15 @@ const HAN = '\\u3005\\u3400-\\u9fff\\uf900-\\ufaff';
 export const JAPANESE_LETTERS = `${HAN}\\u3041-\\u3096\\u30a1-\\u30faー`;
 const JAPANESE_LETTER = new RegExp(`[${JAPANESE_LETTERS}]`);
 
-/** Old and variant characters, small kana, and the letters that Unicode does not split from their accents. */
+/** Old and variant characters, the radicals that PDFs put in their place, small kana, and
+ * the letters that Unicode does not split from their accents. */
 const VARIANTS: Record<string, string> = {
   ...Object.fromEntries(
     (
       '澤沢 邊辺 邉辺 濱浜 濵浜 嶋島 嶌島 﨑崎 嵜崎 髙高 龍竜 國国 廣広 櫻桜 檜桧 藪薮 籠篭 舘館 惠恵 榮栄 眞真 萬万 ' +
       '條条 曾曽 壺壷 鶯鴬 鷗鴎 麴麹 竈釜 竃釜 諫諌 淵渕 槇槙 冨富 德徳 峯峰 埜野 驒騨 剱剣 劔剣 禰祢 蘆芦 巖巌 礪砺 ' +
       '瀧滝 彌弥 藏蔵 縣県 區区 臺台 灣湾 曳曵 﨔欅 鄕郷 黑黒 螢蛍 餠餅 ゖけ ゕか っつ ぁあ ぃい ぅう ぇえ ぉお ゔぶ ' +
-      'øo łl đd ðd ıi ħh'
+      '阪坂 ⻄西 ⻑長 ⻘青 ⻤鬼 ⻲亀 ⻯竜 ⻩黄 ⺠民 øo łl đd ðd ıi ħh'
     )
       .split(' ')
       .map((pair) => [...pair]),
@@ -57,6 +58,7 @@ const OTHER_SYSTEMS: Record<string, string> = {
   ty: 'ch',
   zy: 'j',
   jy: 'j',
+  cy: 'ch',
   tch: 'cch',
   wo: 'o',
 };
@@ -64,7 +66,7 @@ const OTHER_SYSTEMS: Record<string, string> = {
 /** One key for Shimbashi and Shinbashi, Ōsaka, Oosaka and Ohsaka, Sinzyuku and Shinjuku. Takes respelled letters. */
 export const romajiKey = (letters: string): string =>
   letters
-    .replace(/tch|si|ti|tu|(?<![sc])hu|zi|di|dz?u|[stzj]y|wo/g, (syllable) => OTHER_SYSTEMS[syllable] ?? syllable)
+    .replace(/tch|si|ti|tu|(?<![sc])hu|zi|di|dz?u|[cstzj]y|wo/g, (syllable) => OTHER_SYSTEMS[syllable] ?? syllable)
     .replace(/m(?=[bmp])/g, 'n')
     .replace(/o[ou]*(?:h(?![aiueoy]))?/g, 'o')
-    .replace(/([aiue])\1+/g, '$1');
+    .replace(/([aue])\1+/g, '$1');

@@ -64,3 +64,8 @@ export function clauseAround(words: Word[], span: Span): Span {
 }
 
 export const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
+
+export const covers = ({ start, end }: Span, at: number): boolean => start <= at && at < end;
+
+export const isInside = (inner: Span, outer: Span): boolean =>
+  outer.start <= inner.start && inner.end <= outer.end && inner.end - inner.start < outer.end - outer.start;

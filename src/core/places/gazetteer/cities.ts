@@ -1,0 +1,106 @@
+/** Weighs each mention of a city outside Japan against the rest of the address. */
+import { endsText, fillsClause, holdsOnly, postcodeIn } from './clauses';
+import type { Mention } from './mentions';
+import { kmBetween, type Place } from './places';
+import { clauseAround, isBreak, isInside, overlap, textOf, type Word } from './words';
+
+export interface AddressAbroad {
+  words: Word[];
+  /** Only of places in the country, if one is named. */
+  mentions: Mention[];
+  country: Mention | null;
+}
+
+export interface CityReading extends Mention {
+  /** Whether the name has a clause to itself, but for postcodes and the areas that it lies in. */
+  alone: boolean;
+  /** How many other things in the address agree: its region, its postcode, a place nearby. */
+  support: number;
+  score: number;
+}
+
+export const NEARBY_KM = 30;
+const BIG_CITY = 100_000;
+const SMALL_CITY = 10_000;
+
+/** 1 if the postcode begins as the city's do, -1 if it does not, 0 if either is unknown. */
+function postcodeAgreement(words: Word[], { detail: prefixes }: Place): number {
+  // Spreadsheets drop leading zeros.
+  const postcode = postcodeIn(words)?.padStart(5, '0');
+  if (postcode?.length !== 5 || !prefixes) return 0;
+  return prefixes.split(' ').some((prefix) => postcode.startsWith(prefix)) ? 1 : -1;
+}
+
+function read(city: Mention, { words, mentions, country }: AddressAbroad): CityReading {
+  const { place, start, end } = city;
+  const others = mentions.filter((other) => !overlap(other, city));
+  const regions = others.filter(
+    (region) => region.place.id === place.within[0] && (region.form !== 'short' || region.start >= end),
+  );
+  const neighboured = others.some(
+    (other) =>
+      other.place.kind === 'city' &&
+      other.place.id !== place.id &&
+      fillsClause(words, other) &&
+      kmBetween(other.place, place) < NEARBY_KM,
+  );
+  const postcode = postcodeAgreement(words, place);
+  const support = Number(regions.length > 0) + Number(neighboured) + Number(postcode > 0);
+
+  const clause = clauseAround(words, city);
+  const known = [...regions, ...(country ? [country] : [])];
+  const opens = holdsOnly(words, { start: clause.start, end: start }, known);
+  const closes = holdsOnly(words, { start: end, end: clause.end }, known);
+  const afterPostcode = /^\d{4}/.test(words[start - 1]?.text ?? '');
+  const latin = /^[a-z]/.test(words[start]?.text ?? '');
+  const calledCity = /^[^a-z]{2,}[市시]$/.test(textOf(words, start, words[end]?.text === '市' ? end + 1 : end));
+  const alone = (closes && (opens || afterPostcode)) || calledCity;
+  const isStreet = clause.start === 0 && words.slice(0, clause.end).some(({ text }) => /^\d{1,3}$/.test(text));
+
+  const score =
+    (alone ? (isStreet ? 3 : 6) : Number(closes)) +
+    (regions.length > 0 ? 3.5 : 0) +
+    (neighboured ? 1.5 : 0) +
+    postcode * 2 +
+    (city.form === 'full' ? 1 : 0) +
+    Math.min(end - start, 3) / 4 +
+    (latin ? end / words.length : 0) +
+    Math.log10(place.fame + 300);
+  const vouchedFor = (closes && support > 0) || (opens && postcode > 0 && clause.start > 0);
+  return { ...city, alone: alone || vouchedFor, support, score };
+}
+
+function isBelievable(reading: CityReading, { words, country }: AddressAbroad): boolean {
+  const { place, alone, support, form, start, end } = reading;
+  const name = textOf(words, start, end);
+  const wholeWords = isBreak(words, start) && isBreak(words, end);
+  if (name.length < 2) return false;
+  if (postcodeAgreement(words, place) < 0 && support === 0 && place.fame < SMALL_CITY * 2) return false;
+
+  if (country) {
+    const runsIntoCountry = wholeWords && end === country.start && words[end]?.gap !== 'comma';
+    return alone || runsIntoCountry || (place.fame >= BIG_CITY && (wholeWords || end - start > 1));
+  }
+  // With no country, a shop called after a city must not become that city.
+  const numbered = words.some(({ script }) => script === 'digits');
+  if (!alone) {
+    const inItsPlace = /^[가-힣]/.test(name) ? start === 0 : wholeWords && start > 2 && endsText(words, reading);
+    return numbered && inItsPlace && place.fame >= BIG_CITY * 3;
+  }
+  if (support > 0) return true;
+  if (form !== 'full' && /^[a-z]{1,4}$/.test(name)) return false;
+  return place.fame >= BIG_CITY || (form === 'full' && place.fame >= SMALL_CITY && (numbered || name.length > 7));
+}
+
+/** The cities that the address may mean, the likeliest first. */
+export function readCities(address: AddressAbroad): CityReading[] {
+  const { mentions, country } = address;
+  const named = mentions.filter(({ form }) => form === 'full');
+  const isCityState = (country?.place.reachKm ?? 0) <= NEARBY_KM * 2;
+  return mentions
+    .filter((city) => city.place.kind === 'city' && (!country || isCityState || !overlap(city, country)))
+    .filter((city) => !named.some((longer) => longer.place.kind === 'city' && isInside(city, longer)))
+    .map((city) => read(city, address))
+    .filter((reading) => isBelievable(reading, address))
+    .sort((a, b) => b.score - a.score);
+}
