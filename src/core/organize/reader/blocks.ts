@@ -15,7 +15,7 @@ export interface Block extends Place {
   isSetApart: boolean;
 }
 
-const LINES_ABOVE_ADDRESS = 5;
+const BLOCK_LINES = 8;
 const LINES_OF_ASIDE = 4;
 const ELSEWHERE =
   /姉妹店|系列店|他店舗|ファンレター|プレゼント.{0,8}(?:宛|送)|宛先|送り先|送付先|運営会社|本社|事務所|販売元|製造[者元]|返品|旧住所|旧店舗|移転前|営業を終了|閉店(?:し|いた)|returns? (?:to|address|dept)|head ?(?:office|quarters)|warehouse address|fan ?mail|p\.? ?o\.? box|send (?:me )?(?:mail|letters)|mailing address|registered office|sister (?:restaurant|shop|site)/i;
@@ -44,6 +44,7 @@ export function withoutAsides(lines: Line[]): Line[] {
 function pinnedName({ text }: Line): string | null {
   const name = nameInLine(text) ?? mentionedIn(`📍${text}`);
   if (!name || (isGeneric(name) && !soundsLikePlace(name))) return null;
+  if (name.includes('・') && isArea(name.slice(0, name.indexOf('・')))) return null;
   // "Ancoats, Manchester" may be a district that we do not know.
   const [, city] = text.split(', ');
   return city && isArea(city) && !name.includes(' ') && !soundsLikePlace(name) ? null : name;
@@ -71,14 +72,16 @@ function statedName(line: Line): string | null {
 function nameAbove(lines: Line[], at: number): string | null {
   const found: string[] = [];
   let gaps = 0;
-  for (let i = at - 1; i >= Math.max(0, at - LINES_ABOVE_ADDRESS); i--) {
+  for (let i = at - 1; i >= Math.max(0, at - BLOCK_LINES) && found.length < 4; i--) {
     const line = lines[i];
     if (!line || line.address || line.field === 'heading') break;
     if (!line.text && (found.length > 0 || ++gaps > 1)) break;
-    if (!line.text || line.field || /^(?:[@(]|http|#.*#)/.test(line.text) || isArea(line.text)) continue;
+    if (!line.text || line.field || /^(?:[@(¥$£€]|http|#.*#|[\d.,~/ -]+円?$)/.test(line.text) || isArea(line.text))
+      continue;
     const name = line.text.length > 70 || /[a-z]{3}\. |。./.test(line.text) ? null : nameInLine(line.text);
     if (!name) {
-      if (lines[i - 1]?.mark === 'number' || /^[【『「]/.test(lines[i - 1]?.text ?? '')) continue;
+      if (line.mark === 'bullet' || lines[i - 1]?.mark === 'number' || /^[【『「]/.test(lines[i - 1]?.text ?? ''))
+        continue;
       break;
     }
     if (line.mark === 'number' || HANDLE.test(line.text)) return name;
@@ -126,7 +129,7 @@ export function readBlocks(lines: Line[]): Block[] {
     const labelled = line.field === 'name';
     const stated = hasNameLabel && !labelled && !address ? null : statedName(line);
     if (!address && !stated) continue;
-    const isNear = last && at - last.at <= (last.labelled ? 12 : LINES_ABOVE_ADDRESS + 2);
+    const isNear = last && at - last.at <= (last.labelled ? 2 : 1) * BLOCK_LINES;
     if (last && isNear && address && !last.place.address && (!stated || at - last.at === 1 || last.labelled)) {
       last.place.address = address;
     } else if (

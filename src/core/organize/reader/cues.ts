@@ -23,13 +23,17 @@ const JAPANESE_AFTER: Cue[] = [
   [new RegExp(`^ ?(?:さん)?(?:という|っていう|って)\\S{0,8}?(?:${VENUE})`), 3],
   [/^ ?(?:さん)?(?:で(?![すしもは])|が.{0,12}オープン|と申します)|^에서|^에 (?:다녀|갔|왔)/, 1.5],
   [/^の\S{0,8}(?:ラーメン|そば|うどん|カレー|定食|ランチ|モーニング|パン|ケーキ|プリン|パフェ|丼|餃子|コーヒー)/, 1],
+  [
+    /^ ?(?:さん)?で(?:の)?(?:ランチ|ディナー|モーニング|お昼|お茶|ごはん|ご飯|朝|昼|夜|晩|食|一杯|飲|呑|休憩|ひと休み)/,
+    1.5,
+  ],
   [/^ ?(?:さん)?(?:の|です|[、。]|$)/, 0.5],
   [
     /^ ?(?:を(?:注文|頼|いただ|頂|食べ|購入|買|作|使|読|観|見)|と(?:言|い[っわ]|思|聞)|って(?:言|思|聞)|\(?[¥\d,]+円|¥|(?:さん|ちゃん)(?:と|に(?:教|聞|撮)|から))/,
     -3,
   ],
   [
-    /^[^、。「]{0,12}(?:つもり|はずが|予定が|休み|休業|満席|閉店|跡地|の(?:隣|向かい|近く|帰り|裏|姉妹)|で修[行業]|出身|監修|から仕入)/,
+    /^[^、。「]{0,12}(?:つもり|はずが|予定が|休み|休業|と迷|満席|閉店|跡地|の(?:隣|向かい|近く|帰り|裏|姉妹)|で修[行業]|出身|監修|から仕入)/,
     -6,
   ],
 ];
@@ -41,7 +45,7 @@ const ENGLISH_BEFORE: Cue[] = [
     2,
   ],
   [
-    /\b(?:(?:went|go|going|head|headed|back|made it|trip|visit|me|us|up|out|hiked?|drove|walk(?:ed)?) to|tried|trying|try|found|discovered|reviewing|review of|booked) (?:the )?$/i,
+    /\b(?:(?:went|go|going|head|headed|back|made it|trip|visit|me|us|up|out|hiked?|drove|walk(?:ed)?) to|tried|trying|try|found|discovered|reviewing|review of|booked|(?:stayed|nights?) in) (?:the )?$/i,
     2,
   ],
   [/\b(?:from|to|is|about|it's) (?:the )?$/i, 1],
@@ -59,6 +63,7 @@ const ENGLISH_AFTER: Cue[] = [
     1.5,
   ],
   [/^ review\b/i, 2],
+  [/^ \d{1,3}\b(?![./:])/, -2],
   [/^ (?:was|were) (?:closed|full|shut|booked)|^ (?:said|told|recommended|took|and (?:I|me))\b/, -5],
 ];
 

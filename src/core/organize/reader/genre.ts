@@ -6,7 +6,7 @@ import { findTopicWords, type Sense, type Topic } from './words/topics';
 
 const QUANTITY = /\d ?(?:g|ml|cc|cups?|oz)\b|\d ?(?:°[CF]|W\b)/g;
 /** A price, a score, or going somewhere with a name. */
-const OUTING = /[£$€¥]\d|\d円|\d\/10\b|\b[Aa]t (?:@|[A-Z][a-z])|に行っ|へ行っ|お店/;
+const OUTING = /[£$€¥]\d|\d\/10\b|\b[Aa]t (?:@|[A-Z][a-z])|に行っ|へ行っ|お店/;
 const EMOJI: [Topic, RegExp][] = [
   ['dish', /\ud83c[\udf54-\udf7b]|\ud83e[\udd50-\udd6f]|☕/],
   ['animals', /\ud83d[\udc07\udc08\udc15\udc27\udc29\udc30\udc31\udc36\udc39\udc3c\udc3e\ude38-\ude3d]/],

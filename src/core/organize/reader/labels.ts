@@ -8,7 +8,7 @@ export type Field = 'name' | 'address' | 'location' | 'area' | 'access' | 'detai
 
 const LABELS: Record<Field, string> = {
   name: `店名 店舗名 お店 店 店舗 お店の名前 お店名 屋号 名称 施設名 施設 宿名 宿 宿泊先 ホテル名 スポット名 スポット ショップ名 ショップ カフェ名 会場
-    name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot
+    name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot nom nombre nome lugar local
     상호 상호명 가게 가게명 가게이름 매장명 이름 店家 店家名稱 名稱 餐廳 餐厅`,
   address: `住所 所在地 店舗住所 アドレス address addr add adresse dirección indirizzo 주소 地址`,
   location: `場所 ところ ロケーション 撮影地 撮影場所 location where wo où dónde dove lieu place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,

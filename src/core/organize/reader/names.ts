@@ -53,10 +53,13 @@ export function soundsLikeDish(text: string): boolean {
 
 /** Whether a text describes a place, as in 駅前の小さなカフェ or "cosy wine bar", and so does not name it. */
 export function isDescription(text: string): boolean {
-  const kind = /^.{2,}[なのるたい]([^ぁ-ん]{1,8}|お店)$/.exec(text)?.[1];
-  return kind
-    ? isGeneric(kind.replace(/^お/, '')) || /(?:カフェ|店|宿)$/.test(kind)
-    : /^\S+(?: \S+)* [a-z]{3,}$/.test(text) && /^[A-Z]/.test(text);
+  const kind = /^.+[なのるたい]お?([^ぁ-ん]{1,8})$/.exec(text)?.[1];
+  if (kind)
+    return (
+      /^(?:店|宿)$|(?:カフェ|専門店|名店)$/.test(kind) ||
+      (/屋$|喫茶店|ホテル|旅館|レストラン/.test(kind) && isGeneric(kind))
+    );
+  return /\b(?:Best|Oldest|Cheapest|Biggest|Smallest|Busiest|Most|Ultimate)\b|^[A-Z].* [a-z]{3,}$/.test(text);
 }
 
 function isSentence(text: string): boolean {

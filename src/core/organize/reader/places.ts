@@ -2,7 +2,16 @@ import type { BuiltInGenre } from '../../model';
 import { readBlocks, unaddressedName, type Place } from './blocks';
 import type { Caption } from './caption';
 import type { Line } from './lines';
-import { HANDLE, asName, isGeneric, nameInLine, nameKey, soundsLikeDish, soundsLikePlace } from './names';
+import {
+  HANDLE,
+  asName,
+  isDescription,
+  isGeneric,
+  nameInLine,
+  nameKey,
+  soundsLikeDish,
+  soundsLikePlace,
+} from './names';
 import { bestMention, CERTAIN, readMentions } from './prose';
 import { readRoundUp } from './roundups';
 
@@ -20,6 +29,8 @@ const NOT_GOING_OUT =
   /コンビニ|セブン|ローソン|ファミマ|スーパーで|お取り寄せ|通販|カルディ|コストコ|無印|再現|\b(?:supermarket|grocery|trader joe|aldi|costco|amazon|copycat|online only|(?:worldwide|free) shipping)/i;
 const ABOUT_SHOPS =
   /屋|ショップ|店|動物園|水族館|カフェ|スポット|会える|場所|\b(?:shops|stores|places|spots|caf[eé]s|zoos|aquariums|markets|where to)\b/i;
+const A_SHOP =
+  /お店|古着屋|専門店|セレクトショップ|\b(?:a|best|little|this|favou?rite) (?:\w+ )?(?:shop|store|boutique)\b/;
 const TOPIC_TAG =
   /好き|巡り|めぐり|繋が|グルメ|ランチ|ディナー|スイーツ|旅行|観光|(?:カフェ|モーニング|居酒屋|パン屋|喫茶店|ホテル|温泉|카페|맛집)$|^[a-z]+$/;
 
@@ -62,7 +73,8 @@ function headingName({ lines }: Post): string | null {
     .slice(0, 12)
     .entries()) {
     const name = field || text.startsWith('#') ? null : distinctive(nameInLine(text));
-    if (!name || soundsLikeDish(name) || / [a-z]{4}|[^ぁ-ん][のなでとへに][^ぁ-ん]/.test(name)) continue;
+    if (!name || soundsLikeDish(name) || isDescription(name) || / [a-z]{4}|[^ぁ-ん][のなでとへに][^ぁ-ん]/.test(name))
+      continue;
     if (
       soundsLikePlace(name)
         ? i < 2 || name.length > text.length / 2
@@ -115,7 +127,8 @@ export function readPlaces(post: Post, genre: BuiltInGenre): Place[] {
   const sure = mention && mention.score >= CERTAIN && isCredible(mention.name) ? mention.name : null;
   const own = ownName(post, address !== null);
   if (!isOuting && !address) {
-    const shopName = sure ?? [own, unaddressedName(lines)].find((name) => name && soundsLikePlace(name));
+    const visited = mention && mention.score > CERTAIN - 0.5 && A_SHOP.test(text) ? mention.name : null;
+    const shopName = sure ?? visited ?? [own, unaddressedName(lines)].find((name) => name && soundsLikePlace(name));
     return shopName && !NOT_GOING_OUT.test(text) ? [{ shopName, address }] : [];
   }
   // A line above an address is only a guess at the name, unless it reads as one.
@@ -130,6 +143,7 @@ export function readPlaces(post: Post, genre: BuiltInGenre): Place[] {
     (address || OWN_ACCOUNT.test(text) ? pageName(post) : null) ??
     headingName(post) ??
     taggedName(post) ??
-    (address ? (mentions.find(({ score }) => score >= 1)?.name ?? null) : null);
+    mentions.find(({ name, score }) => score >= (address ? 1 : 1.5) && (address || soundsLikePlace(name)))?.name ??
+    null;
   return shopName || address ? [{ shopName, address }] : [];
 }

@@ -1,5 +1,5 @@
 import { cueScore } from './cues';
-import { asName, isGeneric, nameKey, soundsLikeDish, soundsLikePlace } from './names';
+import { asName, isDescription, isGeneric, nameKey, soundsLikeDish, soundsLikePlace } from './names';
 import { spansOf } from './spans';
 
 /** A name in running text, scored by how clearly the post treats it as a place. */
@@ -27,7 +27,8 @@ export function readMentions(lines: string[], echoes: string[] = []): Mention[] 
       const score = span.score + cueScore(line, span.start, span.end);
       const name = score > -1 ? asName(span.text) : null;
       if (!name || (isGeneric(name) && (!SIGHT.test(name) || name.length < 4))) continue;
-      const sound = soundsLikePlace(name) ? 1.5 : soundsLikeDish(name) ? -1.5 : 0;
+      const sound =
+        isDescription(name) && span.score < 1 ? -2.5 : soundsLikePlace(name) ? 1.5 : soundsLikeDish(name) ? -1.5 : 0;
       const key = nameKey(name.replace(/^The /, ''));
       const isEchoed =
         !/[@#]/.test(line.charAt(span.start)) &&

@@ -1,3 +1,4 @@
+import { isArea } from './areas';
 import { distinct, type Place } from './blocks';
 import type { Line } from './lines';
 import { HANDLE, isGeneric, nameInLine, nameOrHandle, soundsLikeDish, soundsLikePlace } from './names';
@@ -11,9 +12,11 @@ const COUNT = new RegExp(
   'i',
 );
 const ROUND_UP = new RegExp(
-  `まとめ|[2二]軒目|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|ranking|round-?up|where to|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
+  `まとめ|[2二]軒目|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|ranking|round-?up|where (?:to|I|we)|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
   'i',
 );
+const OF_PLACES = new RegExp(`\\d[軒店곳家間]|名店|屋さん|スポット|\\b(?:${PLACES})\\b`, 'i');
+const MAX_ENTRIES = 30;
 const NOT_PLACES =
   /持ち物|コツ|方法|裏ワザ|注意点|理由|ポイント|アイテム|グッズ|商品|便利|\b(?:tips|hacks|mistakes|essentials|reasons|rules|ways|things (?:i wish|to know)|pack(?:ing)?)\b/i;
 
@@ -28,14 +31,15 @@ function promisedCount(text: string): number | null {
 }
 
 /** The kind of list that a line could be an entry of. */
-function listOf({ text, mark, bullet, field, address }: Line): string | null {
+function listOf({ text, mark, bullet, field, address }: Line, above?: Line, below?: Line): string | null {
   if (!text) return null;
   if (mark === 'number' || mark === 'time') return mark;
   if (field || (address && !address.before)) return null;
-  if (mark) return /^[\ud800-\udfff]/.test(bullet) && mark === 'bullet' ? 'emoji' : bullet;
+  if (mark) return /^[☀-⛿\ud800-\udfff]/.test(bullet) && mark === 'bullet' ? 'emoji' : bullet;
   if (/^[【『「《[]/.test(text)) return text.charAt(0);
   if (HANDLE.test(text)) return 'handle';
-  return /^[^.!?。]{2,40}(?: [-–—] |: ?|\(| ?[|/→] ?)./.test(text) ? 'remark' : null;
+  if (/^[^.!?。]{2,40}(?: [-–—] |: ?|\(| ?[|/→] ?)./.test(text)) return 'remark';
+  return above?.text === '' && below?.text && /^[^.!?。、]{2,30}$/.test(text) ? 'paragraph' : null;
 }
 
 function entryName({ text, address }: Line): string | null {
@@ -63,19 +67,38 @@ function entriesOf(lines: Line[], starts: number[]): Place[] {
   });
 }
 
-function lists(lines: Line[]): { kind: string; places: Place[]; isAllNames: boolean }[] {
+interface List {
+  kind: string;
+  places: Place[];
+  /** Whether every line of the list reads as a name. */
+  isAllNames: boolean;
+  /** Whether its entries say where they are, as dishes and tips do not. */
+  isLocated: boolean;
+}
+
+function lists(lines: Line[]): List[] {
   const starts = new Map<string, number[]>();
   for (const [at, line] of lines.entries()) {
-    const kind = listOf(line);
-    if (kind && !(line.mark !== 'number' && COUNT.test(line.text))) starts.set(kind, [...(starts.get(kind) ?? []), at]);
+    const kind = listOf(line, lines[at - 1], lines[at + 1]);
+    if (!kind || (line.mark !== 'number' && COUNT.test(line.text))) continue;
+    const list = starts.get(kind) ?? [];
+    if (list.length < MAX_ENTRIES) starts.set(kind, [...list, at]);
   }
-  return [...starts]
-    .filter(([, at]) => at.length > 1)
-    .map(([kind, at]) => {
-      const places = distinct(entriesOf(lines, at));
-      return { kind, places, isAllNames: places.length === at.length && share(places, soundsLikeDish) < 0.35 };
-    })
-    .filter(({ places }) => places.length > 1 && share(places, soundsLikeDish) < 0.6);
+  return [...starts].flatMap(([kind, at]) => {
+    const places = at.length > 1 ? distinct(entriesOf(lines, at)) : [];
+    if (places.length < 2) return [];
+    const areas = at.filter(
+      (i) =>
+        lines[i + 1]?.field === 'access' ||
+        lines[i]?.text
+          .split(/ ?[(),/|@] ?| [-–—] /)
+          .slice(1)
+          .some(isArea),
+    );
+    const isLocated =
+      places.filter((place) => place.address).length > 1 || (areas.length > 1 && areas.length >= at.length / 2);
+    return { kind, places, isAllNames: places.length === at.length, isLocated };
+  });
 }
 
 const share = (places: Place[], test: (name: string) => boolean): number =>
@@ -111,16 +134,18 @@ export function readRoundUp(lines: Line[], blocks: Place[], mentions: Mention[])
   const count = promisedCount(opening);
   const isComplete = blocks.length > 1 && blocks.every((place) => place.shopName);
   if (isComplete && blocks.length === count) return blocks;
-  if (blocks.length === 0 && NOT_PLACES.test(opening) && !new RegExp(PLACES, 'i').test(opening)) return [];
+  const promisesPlaces = OF_PLACES.test(opening);
+  if (blocks.length === 0 && NOT_PLACES.test(opening) && !promisesPlaces) return [];
 
   const isAnnounced = (count ?? 0) > 1 || (blocks.length !== 1 && ROUND_UP.test(opening));
   const found = lists(lines)
-    .filter(({ kind, places, isAllNames }) => {
-      if (places.filter((place) => place.address).length > 1 || places.length === count) return true;
-      const placelike = share(places, soundsLikePlace);
-      if (isAnnounced)
-        return placelike >= 0.3 || kind === 'handle' || kind === 'number' || (isAllNames && places.length > 2);
-      return blocks.length === 0 && placelike >= (kind === 'remark' ? 0.7 : 0.5);
+    .filter(({ kind, places, isAllNames, isLocated }) => {
+      if (isLocated || (places.length === count && promisesPlaces)) return true;
+      const [placelike, dishlike] = [share(places, soundsLikePlace), share(places, soundsLikeDish)];
+      if (dishlike >= (promisesPlaces ? 0.9 : 0.6)) return false;
+      if (!isAnnounced) return blocks.length === 0 && placelike >= (kind === 'remark' ? 0.7 : 0.5);
+      const isPlain = isAllNames && places.length > 2 && dishlike < 0.35;
+      return places.length === count || placelike >= 0.3 || kind === 'handle' || kind === 'number' || isPlain;
     })
     .map(({ places }) => places);
   const row = texts.map(namesInRow).find((places) => places.length > 1 && share(places, soundsLikeDish) < 0.5);

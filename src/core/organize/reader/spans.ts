@@ -22,10 +22,10 @@ const OPENER =
 
 /** What follows a Japanese or Korean name that has no quotes. */
 const PARTICLE =
-  / ?(?:さん|(?:[にへ]|まで)(?:初めて|また)?(?:行|いっ|来|伺|お邪魔|寄|立ち寄|泊|宿泊|訪|参拝|お参り)|へ(?![ぁ-ん])|にて|という|っていう|と申します|で(?![しもは])|(?<=[^ぁ-ん])(?:行っ|寄っ|[のは、。]|$)|에서|에 (?:다녀|갔|왔))/g;
+  / ?(?:さん|(?:[にへ]|まで)(?:初めて|また)?(?:行|いっ|来|伺|お邪魔|寄|立ち寄|泊|宿泊|訪|参拝|お参り)|へ(?![ぁ-ん])|にて|という|って(?=いう|お?店|[^ぁ-ん])|と申します|で(?![しもは])|(?<=[^ぁ-ん])(?:行っ|寄っ|[のは、。]|$)|(?<=[ぁ-ん])の(?=[^ぁ-ん])|에서|에 (?:다녀|갔|왔))/g;
 /** Where the words that lead up to such a name end. */
 const LEAD_IN =
-  /[、。!?,:()「」『』【】#@~\u2190-\u2bff\ud800-\udfff]|にある|のは|(?<=[^ぁ-んの])(?:[はでとにをがも]|から|[ぁ-ん]{0,7}[たるいなてに])(?=[^ぁ-ん])|(?<=[ぁ-ん])[はでにをが](?=[^ぁ-ん])|^(?:今日|昨日|先日|毎回|今回)は?|(?:毎回|結局|早速)|\S{1,6}[고는은] /g;
+  /[、。!?,:()「」『』【】#@~\u2190-\u2bff\ud800-\udfff]|にある|のは|(?<=[^ぁ-んの])(?:[はでとにをがも]|から|[ぁ-ん]{0,7}[たるいなてに])(?=[^ぁ-ん])|(?<=[ぁ-ん])[はでにをが](?=[^ぁ-ん])|^(?:今日|昨日|先日|毎回|今回)は?|(?:毎回|結局|早速)|(?<=[가-힣]) /g;
 const PERSON = /(?:[皆客奥娘供母父姉兄婆爺那員主人将長達友輩]|たく|みな|シェフ|スタッフ|オーナー)$/;
 
 /** The name at the end of a clause, and whether an area was named ahead of it. */
@@ -48,11 +48,12 @@ function unquoted(line: string): Span[] {
   return [...line.matchAll(PARTICLE)].slice(0, 24).flatMap(({ 0: particle, index: end }) => {
     const { name, isLocated } = closingName(line.slice(Math.max(0, end - 36), end));
     if (name.length < 2 || PERSON.test(name) || /^\d|^この|^その|^お[店宿]/.test(name)) return [];
-    const isDistinctive = soundsLikePlace(name) || /^[A-Za-z].{3}/.test(name);
+    if (particle === 'の' && !soundsLikePlace(name) && !/^[A-Za-z]/.test(name)) return [];
+    const isDistinctive = soundsLikePlace(name) || /^[A-Za-z].{3}|^[ァ-ー]+・[ァ-ー・]+$/.test(name);
     if (
       !isDistinctive &&
       !isLocated &&
-      !/さん|いう|にて/.test(particle) &&
+      !/さん|いう|って|にて/.test(particle) &&
       !/にある.?$/.test(line.slice(0, end - name.length))
     )
       return [];

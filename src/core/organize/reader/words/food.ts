@@ -25,7 +25,8 @@ porridge smoothie omelette shakshuka dal naan dosa samosa laksa satay bibimbap h
 birria nachos chowder crab mussel fish_and_chips boba chai cortado martini negroni sake cider chickpea lentil
 mushroom potato 고기 곱창 갈비 국수 김밥 볶음밥 비빔밥 라멘 초밥 소주 맥주 막걸리 라떼 滷肉飯 水餃 饺子 奶茶 豆花
 燒肉 烤肉 早餐 麵 kuchen kaffee brot gâteau fromage pâtes dolci pastel cerveza vino
-地鶏 炭火 串焼き おばんざい アジフライ`;
+地鶏 炭火 串焼き おばんざい アジフライ
+rigatoni spaghetti tagliatelle linguine penne ramyeon quesadilla enchilada tamale flatbread`;
 
 export const EATERIES = `
 カフェ 喫茶 喫茶店 純喫茶 珈琲店 茶房 茶屋 茶寮 甘味処 レストラン 食堂 定食 居酒屋 酒場 立ち飲み 角打ち バー バル ビストロ トラットリア
@@ -64,7 +65,8 @@ sourdough_starter home_baking homebaker homecook`;
 export const COOKING_CUES = `
 材料 作り方 大さじ 小さじ 適量 少々 人分 フライパン レンジ レンチン オーブン 炊飯器 予熱 下味 下ごしらえ 中火 弱火 強火 調味料 薄力粉 強力粉 片栗粉 みりん
 ingredient tbsp tsp tablespoon teaspoon preheat whisk simmer saute marinate knead how_to_make weeknight
-재료 만들기 만드는 큰술 做法`;
+재료 만들기 만드는 큰술 做法
+recreate recreated copycat 再現 home_made`;
 
 export const COOKING_HINTS = `
 作りました 作った 作って 作れ 作る 焼きました 焼いた 焼いて 焼くだけ 混ぜ 炒め 煮込 茹で 漬け 加熱 冷蔵庫 冷凍 手作り 簡単 時短 おかず 晩ごはん 晩ご飯 夕飯 発酵 おうち

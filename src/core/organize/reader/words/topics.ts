@@ -9,7 +9,8 @@ temple shrine castle palace cathedral abbey museum gallery national_park botanic
 trail viewpoint lookout observatory lighthouse 호텔 숙소 해수욕장 景點 景点 飯店住宿 酒店
 古民家宿 湯宿 湯治 宿坊 ペンション コテージ 一棟貸し 資料館 科学館 天文台 城跡 古墳 遺跡 湿原 峠 吊り橋 展望
 ギャラリー motel b_and_b cottage chalet riad treehouse bathhouse baths monastery fort gorge glacier volcano cave
-cove lagoon fjord hotsprings theme_park 펜션 한옥 박물관 미술관 溫泉 博物馆`;
+cove lagoon fjord hotsprings theme_park 펜션 한옥 박물관 미술관 溫泉 博物馆
+パーク アスレチック プラネタリウム`;
 
 const TRAVEL = `
 旅行 国内旅行 海外旅行 一人旅 ひとり旅 女子旅 観光 絶景 紅葉 夜景 世界遺産 御朱印 パワースポット 登山 ハイキング キャンプ 露天風呂 イルミネーション 花火大会
