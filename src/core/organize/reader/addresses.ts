@@ -16,7 +16,7 @@ const BLOCK = new RegExp(
 );
 const COUNTER =
   /^(?:[\d:%/~条選分円年月日時軒店位名人個枚本杯品種泊歳代回階周件つヶか泊万千度号線館]|\.\d|[a-z]{1,2}\b|出口|スポット)/;
-const JAPANESE_RUN = /(?:[々ぁ-ー一-鿿]|\d{1,2}条|(?<=[都道府県市区郡町村]) ){2,45} ?$/;
+const JAPANESE_RUN = /(?:[々ぁ-ー一-鿿]|\d{1,2}[条線]|(?<=[都道府県市区郡町村]) ){2,45} ?$/;
 const PREFECTURE = new RegExp(`(?:${PREFECTURES.join('|')})(?=.{1,9}[市区町村郡])`);
 const MUNICIPALITY = /(?:さいたま|つくば|いわき|ひたちなか|あきる野|ふじみ野|うるま|[々ァ-ヶ一-鿿]{1,7})[市区郡町村]/;
 const SENTENCE_WORD = /にある|です|ます|した|から|まで|おすすめ|人気|徒歩|駅|[はをでがに]/;
@@ -38,7 +38,7 @@ function japanese(text: string, stated: boolean): Span | null {
     if (head) {
       const isChatter = SENTENCE_WORD.test(town.replace(/駅[前南北東西]|が[丘岡]|にし/g, ''));
       if (isChatter && !stated && (isPlain || !prefecture)) continue;
-      if (isPlain && !stated && (!/[市区郡].*[^ ]$/.test(town) || /市場$/.test(town))) continue;
+      if (isPlain && !stated && (!/(?:[市区郡]|県.+[町村]).*[^ ]$/.test(town) || /市場$/.test(town))) continue;
     } else if (!/^[1-9](?:\D+\d{1,2}){2}号?$|丁目 ?\d/.test(block[0]) || SENTENCE_WORD.test(run)) continue;
     let start = block.index - town.length;
     start -= POSTAL_CODE.exec(text.slice(Math.max(0, start - 12), start))?.[0].length ?? 0;
@@ -52,14 +52,14 @@ const WORD = "[A-ZÀ-Ý][A-Za-zÀ-ÿ'’.-]{0,24}";
 const STREET =
   'Street|St|Road|Rd|Avenue|Ave|Boulevard|Blvd|Lane|Ln|Drive|Dr|Way|Place|Pl|Square|Sq|Court|Ct|Terrace|Row|Yard|Mews|Parade|Crescent|Highway|Hwy|Parkway|Pkwy|Quay|Wharf|Alley|Plaza|Hill|Walk|Gardens|Grove|Circle|Pier|Broadway|Bowery';
 const LEADING_STREET =
-  '[Rr]ue|[Aa]venue|[Bb]oulevard|[Qq]uai|Place|Via|Viale|Piazza|Corso|Calle|Carrer|Avenida|Av\\.|Plaza|Rua|R\\.|Largo|Travessa|Jalan|Jl\\.|Soi';
+  '[Rr]ue|[Aa]venue|[Bb]oulevard|[Qq]uai|Place|Via|Viale|Piazza|Corso|[Cc]alle|C/|[Cc]arrer|Paseo|Passeig|Vicolo|Lebuh|Lorong|[Aa]venida|Av\\.|Plaza|[Rr]ua|R\\.|Largo|Travessa|Jalan|Jl\\.|Soi';
 const STREET_NAME = `(?: (?:d[aeiou]s?|del|dell[ao]|dei|la|le|les|d'\\S{1,20}|${WORD})){1,5}`;
 const HOUSE = '(?:(?:Unit|Shop|Suite|Arch|Level) \\w{1,4},? )?(?<![\\w$£€:.])\\d{1,5}[A-Za-z]?(?:[-–/]\\d{1,4})?';
 const POSTCODE = '[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}\\b|[A-Z]{2} \\d{5}\\b';
 const WESTERN = new RegExp(
   [
     `${HOUSE},? (?:(?:${WORD}|\\d{1,3}(?:st|nd|rd|th)) ){1,4}(?:${STREET}|Soi|Route)\\b(?:\\.(?=,| [A-Z]{1,2}\\b)| \\d{1,3}(?=,))?`,
-    `${HOUSE} (?:Broadway|Bowery)\\b`,
+    `${HOUSE} (?:Broadway|Bowery|(?:Route|Highway|Hwy) \\d{1,3})\\b`,
     `${HOUSE},? (?:bis )?(?:${LEADING_STREET})${STREET_NAME}`,
     `\\b(?:${LEADING_STREET})${STREET_NAME},? (?:No\\. ?)?\\d{1,4}[A-Za-z]?\\b`,
     `(?:${WORD} (?=Str|Platz|Allee))?\\b(?=[A-Z])[A-Za-zäöüé]{0,20}(?:[sS]tra(?:ß|ss)e|[sS]tr\\.|gasse|[pP]latz|[aA]llee|weg|ufer|damm|straat|gracht|gade|gatan) \\d{1,4}[a-z]?\\b`,
@@ -86,16 +86,23 @@ const KOREAN =
 const CHINESE =
   /[一-鿿]{2,3}[市縣县区區][一-鿿]{1,16}(?:路|街|道|巷|胡同)[一-鿿]{0,3}(?:\d{1,4}[段巷弄]){0,3}\d{1,4}(?:[-之]\d{1,3})?[號号](?:\d{1,2}[樓楼])?/;
 
+/** A beach or a viewpoint has no house number. */
+const UNNUMBERED = new RegExp(
+  `(?:${PREFECTURES.join('|')})[ぁ-ヶ一-鿿]{1,7}[市区郡][々ぁ-ヶ一-鿿]{2,14}(?<![区])(?=$|[ )])`,
+);
 const ADDRESS_SHAPE =
-  /^\d[\w/-]{0,8},? [A-ZÀ-Ý]|[A-Za-z] \d{1,5}\w?(?:,|$)|, .{0,40}\d{4}|[市区町村郡區縣路시구].{0,20}\d|\d-\d/;
+  /^\d[\w/-]{0,8},? [A-ZÀ-ỹ]|[A-Za-z] \d{1,5}\w?(?:,|$)|, .{0,40}\d{4}|[市区町村郡區縣路시구].{0,20}\d|\d-\d/;
 
 function span(match: RegExpExecArray | null): Span | null {
   return match && [match.index, match.index + match[0].length];
 }
 
 /** The street address in a line. One that a label has `stated` to be an address needs only a rough shape. */
-export function findAddress(text: string, stated: boolean): Address | null {
-  if (!/\d|丁目/.test(text)) return null;
+export function findAddress(text: string, stated: boolean, pinned: boolean): Address | null {
+  if (!/\d|丁目/.test(text)) {
+    const rural = stated || pinned ? UNNUMBERED.exec(text) : null;
+    return rural && { text: rural[0], before: text.slice(0, rural.index) };
+  }
   const found =
     span(/[號号]/.test(text) ? CHINESE.exec(text) : null) ??
     japanese(text, stated) ??

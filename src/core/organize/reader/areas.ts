@@ -30,6 +30,9 @@ const STATION = /([々ァ-ー一-鿿]{1,10}(?:[がの][丘森水台門内]|[一-
 const RAILWAY = /^.*(?:線|メトロ|地下鉄|最寄り?)|^(?:都営|東急|京王|小田急|阪急|阪神|京阪|各)/;
 const ENGLISH_STATION = /\b((?:[A-Z][A-Za-z'’-]{1,20} ){1,3})[Ss]tation\b/g;
 
+/** A station that is a ride away is not where the place is. */
+const BY_VEHICLE = /駅(?:から|より)?[^徒。]{0,12}(?:車|バス|タクシー|線)で?.{0,2}\d|\b(?:bus|drive|taxi|train) from/;
+
 function stationsIn(text: string): string[] {
   const japanese = text.includes('駅') ? [...text.matchAll(STATION)] : [];
   const english = text.includes('tation') ? [...text.matchAll(ENGLISH_STATION)] : [];
@@ -64,8 +67,13 @@ function soleDistrict(text: string): string | null {
 
 /** The station or district that a post's place is at. Hashtags count last, since they often name other districts. */
 export function readArea(lines: Line[]): string | null {
-  const directions = lines.filter((line) => line.field === 'access').flatMap((line) => stationsIn(line.text));
-  const all = lines.map((line) => line.text).join('\n');
+  const directions = lines
+    .filter((line) => line.field === 'access' && !BY_VEHICLE.test(line.text))
+    .flatMap((line) => stationsIn(line.text));
+  const all = lines
+    .filter((line) => !BY_VEHICLE.test(line.text))
+    .map((line) => line.text)
+    .join('\n');
   const story = all.replace(/#\S+/g, '');
   return (
     directions[0] ??

@@ -1,12 +1,9 @@
 import { isArea } from './areas';
+import { isEastAsian } from './cues';
 import type { Line } from './lines';
-import { HANDLE, isDescription, isGeneric, nameInLine, nameKey, soundsLikeDish, soundsLikePlace } from './names';
+import { HANDLE, isDescription, isGeneric, nameInLine, soundsLikeDish, soundsLikePlace } from './names';
+import { distinct, type Place } from './place';
 import { mentionedIn } from './prose';
-
-export interface Place {
-  shopName: string | null;
-  address: string | null;
-}
 
 export interface Block extends Place {
   /** Whether a label, a pin or the address's own line gives the name. Otherwise it is a line above the address. */
@@ -16,30 +13,13 @@ export interface Block extends Place {
 }
 
 const BLOCK_LINES = 8;
-const LINES_OF_ASIDE = 4;
-const ELSEWHERE =
-  /姉妹店|系列店|他店舗|ファンレター|プレゼント.{0,8}(?:宛|送)|宛先|送り先|送付先|運営会社|本社|事務所|販売元|製造[者元]|返品|旧住所|旧店舗|移転前|営業を終了|閉店(?:し|いた)|returns? (?:to|address|dept)|head ?(?:office|quarters)|warehouse address|fan ?mail|p\.? ?o\.? box|send (?:me )?(?:mail|letters)|mailing address|registered office|sister (?:restaurant|shop|site)/i;
-const MAP_LINK =
+const NOT_A_HEADING = /^(?:[@(¥$£€]|http|#.*#|[\d.,~/ -]+円?$)/;
+const UNKNOWN_LABEL = /^(?:[A-Za-z]{3,12}|[ぁ-ヶ一-鿿]{2,5})(?: ?[:→▶▷]| - ) ?(?=\S)/;
+/** A name that follows its address, in a sentence or after a dash. */
+const NAME_BEHIND =
+  /^(?:にある([^、。!]{2,30}?)(?:さん|です|[へで](?![ぁ-ん])|に[行来伺泊]|[、。!]|$)|[の ]?([「『【][^」』】]{1,30}.)| [-–—|] ([A-ZÀ-Ý].{2,30})$)/;
+export const MAP_LINK =
   /maps\.app\.goo\.gl|goo\.gl\/maps|google\.[a-z.]{2,6}\/maps|maps\.apple|tabelog\.com|naver\.me|kko\.(?:to|kakao)|retty\.me|hotpepper\.jp|gnavi\.co|yelp\.(?:to|com)/;
-
-/** Drops the lines about a sister branch, an office or where to send fan mail. */
-export function withoutAsides(lines: Line[]): Line[] {
-  let remaining = 0;
-  return lines.flatMap((line) => {
-    const aside = line.address || line.text.length < 40 ? ELSEWHERE.exec(line.text) : null;
-    if (line.address && aside && remaining <= 0) {
-      const isAfterthought = aside.index > line.address.before.length && !/終了|閉店/.test(aside[0]);
-      return isAfterthought ? line : { ...line, text: '', address: null };
-    }
-    if (line.field === 'aside' || (aside && !line.text.includes('。'))) {
-      remaining = line.address ? 0 : LINES_OF_ASIDE;
-      return [];
-    }
-    const opensBlock = line.mark === 'pin' && remaining < LINES_OF_ASIDE - 1;
-    if (!line.text || opensBlock || line.field === 'name' || line.field === 'heading') remaining = 0;
-    return remaining-- > 0 ? [] : line;
-  });
-}
 
 function pinnedName({ text }: Line): string | null {
   const name = nameInLine(text) ?? mentionedIn(`📍${text}`);
@@ -54,15 +34,23 @@ function pinnedName({ text }: Line): string | null {
 function nameAhead(before: string): string | null {
   const words = before
     .replace(/(?: (?:is )?at |[。.!] ?|(?:住所|場所)は)$/, '')
-    .replace(/^.*(?:[。!?]|[a-z]{3}\. )/, '');
-  const name = /(?:^| )[a-z]+ [a-z]+ \(?$|[はをがでたる]、?$/.test(words) ? null : nameInLine(words);
+    .replace(/^.*(?:[。!?]|[a-z]{3}\. |[\udc00-\udfff](?=.*[A-Za-zぁ-鿿]))/, '');
+  const name = /(?:^| )[a-z]+ [a-z]+ \(?$|[はをがでたる]、?$/.test(words)
+    ? null
+    : nameInLine(words.replace(/^ ?(?:Find|Visit|Try) /, ''));
   const isProse = /(?: at |[。.!] ?)$/.test(before);
   return name && !isGeneric(name) && !isDescription(name) && (!isProse || soundsLikePlace(name)) ? name : null;
 }
 
 /** The name that a line states outright: after a label or a pin, or ahead of an address. */
 function statedName(line: Line): string | null {
-  if (line.address) return nameAhead(line.address.before);
+  if (line.address) {
+    const { before, text } = line.address;
+    const behind = NAME_BEHIND.exec(line.text.slice(before.length + text.length))
+      ?.slice(1)
+      .find(Boolean);
+    return nameAhead(before) ?? (behind ? nameInLine(behind) : null);
+  }
   if (line.field === 'name') return nameInLine(line.text);
   const isPinned = line.field === 'location' || (line.mark === 'pin' && !line.field);
   return isPinned ? pinnedName(line) : null;
@@ -72,23 +60,28 @@ function statedName(line: Line): string | null {
 function nameAbove(lines: Line[], at: number): string | null {
   const found: string[] = [];
   let gaps = 0;
+  let isPastStory = false;
   for (let i = at - 1; i >= Math.max(0, at - BLOCK_LINES) && found.length < 4; i--) {
     const line = lines[i];
     if (!line || line.address || line.field === 'heading') break;
     if (!line.text && (found.length > 0 || ++gaps > 1)) break;
-    if (!line.text || line.field || /^(?:[@(¥$£€]|http|#.*#|[\d.,~/ -]+円?$)/.test(line.text) || isArea(line.text))
-      continue;
-    const name = line.text.length > 70 || /[a-z]{3}\. |。./.test(line.text) ? null : nameInLine(line.text);
+    if (!line.text || line.field || NOT_A_HEADING.test(line.text) || isArea(line.text)) continue;
+    // In a block of labelled lines, this one has a label too, though not one that we know.
+    const text = lines[at]?.field ? line.text.replace(UNKNOWN_LABEL, '') : line.text;
+    const name = text.length > 70 || /[a-z]{3}\. |。./.test(text) ? null : nameInLine(text);
     if (!name) {
-      if (line.mark === 'bullet' || lines[i - 1]?.mark === 'number' || /^[【『「]/.test(lines[i - 1]?.text ?? ''))
-        continue;
-      break;
+      if (found.length > 0) break;
+      isPastStory ||= line.mark !== 'bullet';
+      continue;
     }
-    if (line.mark === 'number' || HANDLE.test(line.text)) return name;
-    if (line.mark !== 'bullet' || !soundsLikeDish(name) || found.length === 0) found.push(name);
-    if (soundsLikePlace(name) && !isGeneric(name) && !isDescription(name)) return name;
+    const isTelling = soundsLikePlace(name) && !isGeneric(name) && !isDescription(name);
+    if (isTelling || line.mark === 'number' || HANDLE.test(text)) return name;
+    if (!isPastStory || /^[【『「]/.test(text)) found.push(name);
   }
-  return found.find((name) => !isGeneric(name) && !soundsLikeDish(name) && !isDescription(name)) ?? found[0] ?? null;
+  const likely = found.filter((name) => !isGeneric(name) && !soundsLikeDish(name) && !isDescription(name));
+  // A Japanese name is often followed by its romanisation.
+  const original = lines[at]?.address && isEastAsian(likely[1] ?? '') && likely[1]?.includes(' ') ? likely[1] : null;
+  return original ?? likely[0] ?? found[0] ?? null;
 }
 
 function nameBelow(lines: Line[], at: number): string | null {
@@ -112,11 +105,6 @@ export function unaddressedName(lines: Line[]): string | null {
     if (name && (isLink || (!isGeneric(name) && !soundsLikeDish(name)))) return name;
   }
   return null;
-}
-
-export function isSameName(a: string, b: string): boolean {
-  const [x, y] = [nameKey(a), nameKey(b)];
-  return x.includes(y) || y.includes(x);
 }
 
 /** The places that a post sets out in blocks, each name with the address that follows it. */
@@ -146,29 +134,14 @@ export function readBlocks(lines: Line[]): Block[] {
         (up) => shopName && lines[at - up]?.text.includes(shopName) && at > up && !lines[at - up - 1]?.text,
       );
       const place = { shopName, address, isStated: stated !== null, isSetApart };
-      if (!place.shopName && line.mark === 'pin' && !lines[at + 2]?.address) {
+      if (!place.shopName && (line.mark === 'pin' || !lines[at - 1]?.text) && !lines[at + 2]?.address) {
         const below = nameBelow(lines, at);
-        place.shopName = below && soundsLikePlace(below) ? below : null;
+        place.shopName =
+          below && (soundsLikePlace(below) || (lines[at + 1]?.mark && !isDescription(below))) ? below : null;
       }
       places.push(place);
       last = { place, at, labelled };
     }
   }
   return distinct(places);
-}
-
-/** A place that is named twice is one place. Branches of one shop differ by their addresses. */
-export function distinct<Named extends Place>(places: Named[]): Named[] {
-  const kept: Named[] = [];
-  for (const place of places) {
-    const twin = kept.find((other) =>
-      other.address && place.address
-        ? other.address.includes(place.address) || place.address.includes(other.address)
-        : !other.shopName || !place.shopName || isSameName(other.shopName, place.shopName),
-    );
-    if (twin)
-      Object.assign(twin, { shopName: twin.shopName ?? place.shopName, address: twin.address ?? place.address });
-    else kept.push({ ...place });
-  }
-  return kept;
 }

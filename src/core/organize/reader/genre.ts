@@ -4,11 +4,13 @@ import type { Caption } from './caption';
 import type { Found } from './words/lexicon';
 import { findTopicWords, type Sense, type Topic } from './words/topics';
 
-const QUANTITY = /\d ?(?:g|ml|cc|cups?|oz)\b|\d ?(?:°[CF]|W\b)/g;
+const QUANTITY = /\d ?(?:g|ml|cc|cups?|oz)\b|\d ?(?:°[CF]|W\b)|\d{3}[CF]\b/g;
 /** A price, a score, or going somewhere with a name. */
-const OUTING = /[£$€¥]\d|\d\/10\b|\b[Aa]t (?:@|[A-Z][a-z])|に行っ|へ行っ|お店/;
+const OUTING = /[£$€¥]\d|\d\/10\b|\b[Aa]t (?:@|[A-Z][a-z])|に行っ|へ行っ|お店|\b(?:places|spots?)\b/;
+/** "The gumbo at Marie's": no list holds every dish. */
+const DISH_AT_PLACE = /\b[Tt]he (?:[a-z]{2,15} ){1,3}at (?:@|[A-Z][a-z])/;
 const EMOJI: [Topic, RegExp][] = [
-  ['dish', /\ud83c[\udf54-\udf7b]|\ud83e[\udd50-\udd6f]|☕/],
+  ['dish', /\ud83c[\udf54-\udf7b]|\ud83e[\udd42\udd43\udd50-\udd59\udd5b-\udd6f\uddc1\uddcb]|☕/],
   ['animals', /\ud83d[\udc07\udc08\udc15\udc27\udc29\udc30\udc31\udc36\udc39\udc3c\udc3e\ude38-\ude3d]/],
   ['fashion', /\ud83d[\udc54-\udc62]|🧥/],
   ['travel', /✈|⛩|♨|🏝|🏖|🏔|⛰|🗻|🏯|🧳/],
@@ -25,14 +27,15 @@ export function readGenre({ text, authors }: Caption, words: Found<Sense>[], nam
     seen.set(word, times);
     sum[meaning.topic] += meaning.weight / times;
   }
-  for (const { meaning } of findTopicWords(authors.join(' #'))) sum[meaning.topic] += meaning.weight / 2;
+  for (const { meaning } of findTopicWords(authors.join(' #'))) sum[meaning.topic] += meaning.weight / 3;
   // What kind of place it is says more than what is near it or served there.
   for (const name of names ?? []) {
     const kind = findTopicWords(name).pop()?.meaning;
     if (kind && (kind.role === 'venue' || kind.topic === 'dish')) sum[kind.topic] += kind.weight;
   }
-  for (const [topic, emoji] of EMOJI) if (emoji.test(text)) sum[topic] += 1.5;
+  for (const [topic, emoji] of EMOJI) if (emoji.test(text)) sum[topic] += names && topic === 'animals' ? 0.5 : 1.5;
   if (sum.dish > 0 && OUTING.test(text)) sum.dining += 1.5;
+  if (DISH_AT_PLACE.test(text)) sum.dining += 1.8;
   if (sum.dish === 0 && findAreaWords(text.slice(0, 200)).some(({ meaning }) => meaning === 'region')) sum.travel += 1;
   if (sum.dish > 0) sum.cooking += Math.min(text.match(QUANTITY)?.length ?? 0, 4);
 

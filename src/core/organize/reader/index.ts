@@ -1,9 +1,10 @@
 import type { BuiltInGenre } from '../../model';
 import { readArea } from './areas';
-import { withoutAsides, type Place } from './blocks';
+import { withoutAsides } from './asides';
 import { captionOf } from './caption';
 import { readGenre } from './genre';
 import { linesOf } from './lines';
+import type { Place } from './place';
 import { readPlaces } from './places';
 import { hashtagsOf, readTags } from './tags';
 import { findTopicWords } from './words/topics';
@@ -22,7 +23,7 @@ export function readPost(post: { title: string; description: string; note: strin
   const caption = captionOf(post);
   const lines = withoutAsides(linesOf(caption.text));
   const hashtags = hashtagsOf(caption.text);
-  const words = findTopicWords(caption.text.replace(/https?:\/\/\S+|@[\w.]+/g, ' '));
+  const words = findTopicWords(caption.text.replace(/https?:\/\/\S+/g, ' '));
 
   const hasAddress = lines.some((line) => line.address);
   const found = readPlaces({ ...caption, lines, hashtags }, readGenre(caption, words, hasAddress ? [] : null));
@@ -30,7 +31,7 @@ export function readPost(post: { title: string; description: string; note: strin
   const genre = readGenre(caption, words, found.length > 0 ? names : null);
   return {
     genre,
-    tags: readTags(hashtags, words, names),
+    tags: readTags(hashtags, words, genre, names),
     places: found.map(({ shopName, address }) => ({ shopName, address })),
     area: found.length === 1 || (found.length === 0 && genre === 'Food') ? readArea(lines) : null,
   };

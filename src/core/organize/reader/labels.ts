@@ -8,9 +8,9 @@ export type Field = 'name' | 'address' | 'location' | 'area' | 'access' | 'detai
 
 const LABELS: Record<Field, string> = {
   name: `店名 店舗名 お店 店 店舗 お店の名前 お店名 屋号 名称 施設名 施設 宿名 宿 宿泊先 ホテル名 スポット名 スポット ショップ名 ショップ カフェ名 会場
-    name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot nom nombre nome lugar local
+    name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot who nom nombre nome lugar local ร้าน ชื่อร้าน quán tên_quán nama
     상호 상호명 가게 가게명 가게이름 매장명 이름 店家 店家名稱 名稱 餐廳 餐厅`,
-  address: `住所 所在地 店舗住所 アドレス address addr add adresse dirección indirizzo 주소 地址`,
+  address: `住所 所在地 店舗住所 アドレス address addr add adresse dirección indirizzo endereço morada anschrift alamat địa_chỉ ที่อยู่ พิกัด 주소 地址`,
   location: `場所 ところ ロケーション 撮影地 撮影場所 location where wo où dónde dove lieu place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,
   area: `エリア 地域 area neighbourhood neighborhood district`,
   access: `アクセス 最寄り駅 最寄駅 最寄り 最寄 交通 交通手段 行き方 access station nearest_station nearest_tube tube subway metro getting_there 교통`,
@@ -29,13 +29,14 @@ const FIELDS = new Map(
 
 /** Where a label starts in the middle of a line. */
 export const LABEL_AHEAD =
-  /(?<=[^\n【《[])(?:(?=[【《[](?:店名|住所|所在地|場所|アクセス|営業時間|定休日)[】》\]])|(?<![舗店お寄])(?=(?:店名|住所|所在地|場所|アクセス|最寄り?駅|営業時間|定休日|電話(?:番号)?|주소|영업시간|地址|\b(?:Address|Location|Where|(?<!g )Hours|TEL|Tel)) ?:))/g;
+  /(?<=[^\n【《[])(?:(?<= )(?=(?:店名|住所|所在地|アクセス|営業時間|定休日) )|(?=[【《[](?:店名|住所|所在地|場所|アクセス|営業時間|定休日)[】》\]])|(?<![舗店お寄])(?=(?:店名|住所|所在地|場所|アクセス|最寄り?駅|営業時間|定休日|電話(?:番号)?|주소|영업시간|地址|\b(?:Address|Location|Where|(?<!g )Hours|TEL|Tel)) ?:))/g;
 
-const WRAPPED = /^[【《〈〖[(<「『] ?([^】》〉〗\])>」』]{1,24})[】》〉〗\])>」』] ?:?/;
+const WRAPPED = /^[【《〈〖〔[(<「『] ?([^〕】》〉〗\])>」』]{1,24})[〕】》〉〗\])>」』] ?:?/;
 const BEFORE_SIGN =
-  /^([\p{L} ]{1,24})(?:[^\p{L}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[?→▶▷▸►⇒⇨➡➤☞>|/—–=]|\.{3}|- ))/u;
+  /^([\p{L}\p{M} ]{1,24})(?:[^\p{L}\p{M}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[?→▶▷▸►⇒⇨➡➤☞>|/—–=]|\.{3}|- ))/u;
 /** Only the labels of spaceless scripts are clear with no colon: "Shop now" has none. */
-const BEFORE_SPACE = /^([\u3041-\u9fff\uac00-\ud7a3]{2,8}|[A-Z]{3,8}(?! [A-Z]{2}))(?=[^\p{L}\p{N}]|\d)/u;
+const BEFORE_SPACE =
+  /^([\u3041-\u9fff\uac00-\ud7a3]{2,8}|[A-Z]{3,8}(?! [A-Z]{2})|[A-Za-z]{3,8}(?= .{0,12}[ぁ-ヶ一-鿿]))(?=[^\p{L}\p{N}]|\d)/u;
 /** Labels that people make up, known by how they end. */
 const ENDINGS: [RegExp, Field][] = [
   [

@@ -2,7 +2,7 @@ import { findAddress, type Address } from './addresses';
 import { LABEL_AHEAD, readLabel, type Field } from './labels';
 
 /** How a line is set off from the text around it. */
-export type Mark = 'pin' | 'number' | 'time' | 'bullet' | null;
+type Mark = 'pin' | 'number' | 'time' | 'bullet' | null;
 
 export interface Line {
   /** Without its mark and its label. Empty for a blank line, a rule, or a label that stands alone. */
@@ -21,7 +21,7 @@ const PIN = /📍|📌|🏠|🏡|🏪|🏨|🏢|🗺/;
 const SIGN_AHEAD = /(?<=[\p{L}\p{N}.!?)」』】] ?|\p{So} )(?=📍|📌|🏠|🚃|🚉|⏰|🕐|☎|📞)/gu;
 const TRAVEL_SIGN = /🚃|🚉|🚇|🚊|🚋|🚶/;
 const DETAIL_SIGN = /⏰|⌚|\ud83d[\udd50-\udd67]|☎|📞|💰|💴|🈺|🗓|📅|🅿/;
-const DECORATION = /^(?:[^\p{L}\p{N}@#「『【《〈〖[("“<〒¥$£€]|ー)+/u;
+const DECORATION = /^(?:[^\p{L}\p{N}@#「『【《〈〖〔[("“<〒¥$£€]|ー)+/u;
 const NUMBER =
   /^(?:(?:no\.? ?|#|spot ?|stop ?)\d{1,2}\b[.:)]?|[[(【<]第?\d{1,2}(?:位|[軒件店]目)?[\])】>]|(?:slides?|pics?|photos?) ?\d[\d,&-]{0,5}[.:)]?|(?:\d{1,2}[,、・~〜-]){0,3}第?\d{1,2}(?:位|[軒件店つ枚]目|店舗目|[ヶか]所目)[はの]?|\d{1,2}(?:[.)、:/|](?!\d)|\. | [-–—|] )|0\d )/i;
 const TIME = /^\(?(?:\d{1,2}:)?\d{1,2}:\d\d\)?(?! ?(?:[-~〜–] ?\d|[ap]m\b|:|\d))/i;
@@ -45,7 +45,7 @@ function breakNumbered(line: string): string {
 function pieces(line: string): string[] {
   let broken = breakNumbered(line);
   if (/[\ud83c\ud83d⏰☎]/.test(broken)) broken = broken.replace(SIGN_AHEAD, '\n');
-  if (/[:】》\]]/.test(broken)) broken = broken.replace(LABEL_AHEAD, '\n');
+  if (/[:】》\]]|住所|所在地/.test(broken)) broken = broken.replace(LABEL_AHEAD, '\n');
   return broken
     .split('\n')
     .flatMap((piece) => (piece.length > MAX_LINE ? piece.split(/(?<=。|[a-z]{3}[.!?] )/) : piece))
@@ -61,12 +61,13 @@ function readLine(written: string): Line {
   if (counter) {
     mark = /:\d/.test(counter[0]) ? 'time' : 'number';
     signs = '';
-    text = text.slice(counter[0].length).replace(DECORATION, '');
+    text = text.slice(counter[0].length).replace(DECORATION, '').replace(NUMBER, '').replace(DECORATION, '');
   }
   const label = readLabel(text);
   if (label) text = label.value.replace(DECORATION, '');
   let field = label?.field ?? null;
-  const address = field === 'detail' ? null : findAddress(text, field === 'address' || field === 'location');
+  const address =
+    field === 'detail' ? null : findAddress(text, field === 'address' || field === 'location', mark === 'pin');
   if (!field && !address && !counter && text.length < 60 && !/[「『。]/.test(text)) {
     if (TRAVEL_SIGN.test(signs) || (DIRECTIONS.test(text) && !/.[(,]|さん|ました/.test(text))) field = 'access';
     else if (DETAIL_SIGN.test(signs) || (mark !== 'pin' && OPENING_HOURS.test(text))) field = 'detail';
@@ -84,7 +85,7 @@ export function linesOf(text: string): Line[] {
     if (awaitsValue && line.text && !line.field && (above.field || above.mark === 'pin')) {
       const stated = above.field === 'address' || above.field === 'location';
       above.text = line.text;
-      above.address = line.address ?? findAddress(line.text, stated);
+      above.address = line.address ?? findAddress(line.text, stated, above.mark === 'pin');
     } else if (awaitsValue && above.mark === 'number') {
       lines[lines.length - 1] = { ...line, mark: 'number' };
     } else if (above && !above.address && /^〒? ?\d{3}-\d{4}$/.test(above.text) && line.address) {

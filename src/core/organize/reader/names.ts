@@ -8,15 +8,16 @@ export const HANDLE = /(?<![\w.])@(\w(?:[\w.]{0,28}\w)?)/;
 const LINK = /https?:\/\/\S+/g;
 const QUOTED = /[「『“"]([^」』”"]{1,50})[」』”"]/;
 const BRACKETED = /[【《〈〖[<]([^】》〉〗\]>]{1,50})[】》〉〗\]>]/g;
-const SEPARATOR = / [-–—~·•/] | ?[|—→⇒] ?|: ?|, |、|\.{3}|(?<=[^ -~])[/]|[/](?=[^ -~])|[\ud800-\udfff\u2190-\u2bff]+/;
-const EDGES = /^[^\p{L}\p{N}]+|(?<![^\p{L}\p{N}])[^\p{L}\p{N}]+$/gu;
+const SEPARATOR =
+  / [-–—~·•/] | ?[|—→⇒] ?|: ?|, |、|\.{3}| (?:[でへ]|にて|チェックイン)|(?<=[^ -~])[/]|[/](?=[^ -~])|[\ud800-\udfff\u2190-\u2bff]+/;
+const EDGES = /^[^\p{L}\p{N}]+|(?<=[\p{L}\p{M}\p{N}])[^\p{L}\p{M}\p{N}]+$/gu;
 
 const JAPANESE_SENTENCE =
-  /[。¥]|\d円|です|ます|ました|でした|ません|ください|下さい|[いきみべり]たい|すぎ|過ぎ|(?:った|いた|きた|ない|てる|てね|だよ|よね|かな|しい|して|って|から|けど|こちら|最高|注意|必須|必見|[ぁ-ん]の?は)$|[一-鿿ァ-ー]を|おすすめ|オススメ|\d選|お知らせ|[^\d] \d{3,4}$|まとめ|保存|フォロー|プロフ|チャンネル|습니다|[어아해세네에예]요/;
+  /[。¥]|\d円|です|ます|ました|でした|ません|ください|下さい|[いきみべり]たい|すぎ|過ぎ|(?:った|いた|きた|ない|てる|てね|だよ|よね|かな|しい|して|って|から|けど|こちら|最高|注意|必須|必見|[ぁ-ん]の?は)$|[一-鿿ァ-ー]を|^[一-鿿ァ-ー]{1,6}は[一-鿿ァ-ー]|おすすめ|オススメ|\d選|お知らせ|[^\d] \d{3,4}$|まとめ|保存|フォロー|プロフ|チャンネル|습니다|[어아해세네에예]요/;
 const ENGLISH_SENTENCE =
   /[$£€]\d|\d\/\d|\b(?:i|we|you|your|it|it's|is|are|was|were|this|these|that|here|follow|subscribe|save|link|comment|tag|click|dm|thanks|sponsored|gifted)\b/i;
 const NOT_A_NAME =
-  /^(?:pr|ad|vlog|shorts?|new|op|ed|intro(?:duction)?|outro|opening|ending|start|bonus|recap|summary|(?:final )?(?:thoughts|verdict|ranking)|wrap.?up|conclusion|tips?|day ?\d+|part ?\d+|instagram|tiktok|youtube|google ?(?:maps?|マップ)|maps?|食べログ|네이버 ?지도|카카오맵|オープニング|エンディング|はじめに|おわりに|さいごに|最後に|目次|おまけ|感想|総評|移動|出発|到着|外観|内観|店内|公式|速報|新|旧|住所|address|自宅|我が家|実家|(?:my|our) .*|おうち|home|online|オンライン.*|.{0,4}(?:限定|版|編|日目)|\P{L}+)$/iu;
+  /^(?:pr|ad|vlog|shorts?|new|op|ed|intro(?:duction)?|outro|opening|ending|start|bonus|recap|summary|(?:final )?(?:thoughts|verdict|ranking)|wrap.?up|conclusion|tips?|day ?\d+|part ?\d+|instagram|tiktok|youtube|google ?(?:maps?|マップ)|maps?|食べログ|네이버 ?지도|카카오맵|オープニング|エンディング|はじめに|おわりに|さいごに|最後に|目次|おまけ|感想|総評|移動|出発|到着|外観|内観|店内|公式|速報|新|旧|住所|address|自宅|我が家|実家|(?:my|our) .*|.*(?:病院|クリニック|空港| vets?| clinic| hospital| airport)|おうち|home|online|reception|customs|security|immigration|check-?in|work|school|オンライン.*|.{0,4}(?:限定|版|編|日目)|\P{L}+)$/iu;
 /** Words that describe places and never tell one from another. */
 const FILLER =
   /巡り|めぐり|好き|部|活|記録|日記|女子|男子|専門店|人気|話題|老舗|絶品|穴場|隠れ家|古民家|レトロ|おしゃれ|オシャレ|最新|新|激|店|屋|さん|スタグラム|デート|子連れ|[のなとでい]|\b(?:the|best|top|new|good|great|my|in|of|and|a|spots?|shops?|guide|review|hidden|gems?|japanese|italian|french|korean|thai|chinese|mexican|indian)\b|[^\p{L}]/gu;
@@ -29,13 +30,13 @@ export function isGeneric(text: string): boolean {
   return /^(?:e?s)?$/.test(rest.replace(FILLER, ''));
 }
 
-const NAMING_END =
-  /.(?:[店屋亭庵軒堂房館園寺宮社城荘苑湯舎処處滝湖岬塔楼樓]|珈琲|酒場|ホテル|タワー|パーク|ランド|市場|温泉|海岸|渓谷|高原|牧場|[製煎造留]麺?所|商会|本舗|商店街|横丁|コーヒー|キッチン|ハウス|テラス|スタンド|ファーム|식당|상회|다방)$/;
+export const NAMING_END =
+  /.(?:[店屋亭庵軒堂房館園寺宮城荘苑湯舎処處滝湖岬塔楼樓]|[神大]社|珈琲|酒場|ホテル|タワー|パーク|ランド|市場|温泉|海岸|渓谷|高原|牧場|[製煎造留]麺?所|商会|本舗|商店街|横丁|コーヒー|キッチン|ハウス|テラス|スタンド|ファーム|咖啡|茶室|冰室|小館|식당|상회|다방)$/;
 /** A trade that shops put ahead of their names. */
 export const NAMING_START =
-  /(?:^|(?<=[ぁ-ん ]))(?:純?喫茶|珈琲|麺[屋処や家]|らーめん|らぁ麺|(?:ラーメン|中華|うどん|そば|蕎麦|とんかつ|天ぷら|カレー|餃子|居酒屋|寿司|うなぎ|おでん|甘味|バー|もつ焼き?)(?= )|中華そば|[そ蕎][ば麦]処|手打ち?|鮨|寿司処|割烹|大衆|酒[場処房]|食堂|立ち?[呑飲]み?|ビストロ|トラットリア|オステリア|パティスリー|ブーランジェリー|ベーカリー|グリル|キッチン|洋食|ホテル|旅館|民宿|湯宿|カフェ|茶[房寮屋]|甘味処|焼肉|焼鳥|炭火|菓子|御菓子|古着屋|古書|.{0,2}工房)(?![のでにへがはをとも][^ぁ-ん]|さん|巡り).{2,}/;
+  /(?:^|(?<=[ぁ-ん ]))(?:純?喫茶|珈琲|麺[屋処や家]|らーめん|らぁ麺|(?:ラーメン|中華|うどん|そば|蕎麦|とんかつ|天ぷら|カレー|餃子|居酒屋|寿司|うなぎ|おでん|甘味|バー|もつ焼き?)(?= )|中華そば|[そ蕎][ば麦]処|手打ち?|鮨|寿司処|割烹|大衆|酒[場処房]|食堂|立ち?[呑飲]み?|ビストロ|トラットリア|オステリア|パティスリー|ブーランジェリー|ジェラテリア|リストランテ|ベーカリー|グリル|キッチン|洋食|ホテル|旅館|民宿|湯宿|カフェ|茶[房寮屋]|甘味処|焼肉|焼鳥|炭火|菓子|御菓子|古着屋|古書|.{0,2}工房)(?![のでにへがはをとも][^ぁ-ん]|さん|巡り).{2,}/;
 const NAMING_WORD =
-  /\b(?:coffee|kitchen|menya|kissa|shokudo|cantina|parlou?r|books|records|vintage|studio|creamery|winery|camp|rescue|club|hall|house|grill|market|park|gardens?|shop|store|stand|table|tower|bridge|bay|farm|& co|& sons)\b/i;
+  /\b(?:coffee|kitchen|haven|springs|taberna|tasca|bouchon|casa|maison|chez|menya|kissa|shokudo|cantina|parlou?r|books|records|vintage|studio|creamery|winery|camp|rescue|club|hall|house|grill|market|park|gardens?|shop|store|stand|table|tower|bridge|bay|farm|& co|& sons)\b/i;
 
 /** Whether a name itself says that it is a place: 喫茶ひだまり, Harbour Bakery. */
 export function soundsLikePlace(name: string): boolean {
@@ -56,14 +57,15 @@ export function isDescription(text: string): boolean {
   const kind = /^.+[なのるたい]お?([^ぁ-ん]{1,8})$/.exec(text)?.[1];
   if (kind)
     return (
-      /^(?:店|宿)$|(?:カフェ|専門店|名店)$/.test(kind) ||
+      /(?:の店|[ぁ-ん]{2}[お]?[店宿]|お[店宿]|カフェ|専門店|名店)$/.test(text) ||
       (/屋$|喫茶店|ホテル|旅館|レストラン/.test(kind) && isGeneric(kind))
     );
   return /\b(?:Best|Oldest|Cheapest|Biggest|Smallest|Busiest|Most|Ultimate)\b|^[A-Z].* [a-z]{3,}$/.test(text);
 }
 
 function isSentence(text: string): boolean {
-  if (JAPANESE_SENTENCE.test(text)) return true;
+  // A short name in hiragana may end as a sentence does by chance.
+  if (JAPANESE_SENTENCE.test(text)) return !/^[ぁ-ん]{1,3}(?:から|かな)$/.test(text);
   const words = text.split(' ');
   const lower = words.filter((word) => /^[a-z]/.test(word) && !/^(?:the|of|and|de|la|du|on|at|by)$/.test(word)).length;
   return words.length > 8 || lower > 3 || /[$£€]\d/.test(text) || (lower > 0 && ENGLISH_SENTENCE.test(text));

@@ -28,7 +28,13 @@ export function readMentions(lines: string[], echoes: string[] = []): Mention[] 
       const name = score > -1 ? asName(span.text) : null;
       if (!name || (isGeneric(name) && (!SIGHT.test(name) || name.length < 4))) continue;
       const sound =
-        isDescription(name) && span.score < 1 ? -2.5 : soundsLikePlace(name) ? 1.5 : soundsLikeDish(name) ? -1.5 : 0;
+        isDescription(name) && !/[「『【]/.test(line.charAt(span.start))
+          ? -4
+          : soundsLikePlace(name)
+            ? 1.5
+            : soundsLikeDish(name) && line.charAt(span.start) !== '@' && !/^[A-Z]\S* [A-Z]/.test(name)
+              ? -1.5
+              : 0;
       const key = nameKey(name.replace(/^The /, ''));
       const isEchoed =
         !/[@#]/.test(line.charAt(span.start)) &&

@@ -1,22 +1,21 @@
-import { isArea } from './areas';
-import { distinct, type Place } from './blocks';
 import type { Line } from './lines';
-import { HANDLE, isGeneric, nameInLine, nameOrHandle, soundsLikeDish, soundsLikePlace } from './names';
-import { CERTAIN, LIKELY, mentionedIn, type Mention } from './prose';
+import { listsOf } from './lists';
+import { nameOrHandle, soundsLikeDish, soundsLikePlace } from './names';
+import { distinct, type Place } from './place';
+import { CERTAIN, LIKELY, type Mention } from './prose';
 
 const SPELLED = ['two', 'three', 'four', 'five', 'six', 'seven', 'eight', 'nine', 'ten'];
 const PLACES =
   'places|spots|stops|caf[eé]s|shops|stores|restaurants|bars|pubs|bakeries|hotels|stays|museums|beaches|temples|parks|gardens|markets|hikes|gems|joints|eats|sanctuaries|zoos|aquariums|boutiques|rooftops|viewpoints|towns|villages|cabins|inns|hostels|resorts|campsites|trails|waterfalls|lakes|islands|galleries|bookshops|bookstores|diners|delis|breweries|wineries|pizzerias|taquerias|trucks|stalls|roasters|shrines|castles|farms|onsens';
 const COUNT = new RegExp(
-  `(\\d{1,2}) ?(?:選|軒(?!目)|店(?!舗?目)|[ヶかカ箇]所(?!目)|スポット|곳|家|間)|(?:top|best|ベスト|トップ) ?(\\d{1,2})\\b|\\b(\\d{1,2}|${SPELLED.join('|')}) (?:[a-z'-]{1,15} ){0,4}(?:${PLACES})\\b`,
+  `(\\d{1,2}) ?(?:選|つ[。!]|軒(?!目)|店(?!舗?目)|[ヶかカ箇]所(?!目)|スポット|곳|家|間)|(?:top|best|ベスト|トップ) ?(\\d{1,2})\\b|\\b(\\d{1,2}|${SPELLED.join('|')}) (?:[a-z'-]{1,15} ){0,4}(?:${PLACES})\\b`,
   'i',
 );
 const ROUND_UP = new RegExp(
-  `まとめ|[2二]軒目|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|ranking|round-?up|where (?:to|I|we)|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
+  `まとめ|お気に入り|[半1一]日コース|[2二]軒目|ランキング|巡り|めぐり|はしご|ハシゴ|食べ歩き|食べ比べ|モデルコース|行った(?:お店|場所|ところ)|紹介した|リスト|\\b(?:${PLACES}|crawl|tour|guide|itinerary|ranked|sorted|ranking|round-?up|where (?:to|I|we)|favou?rites|(?:best|everything|everywhere) .{0,30} in)\\b`,
   'i',
 );
 const OF_PLACES = new RegExp(`\\d[軒店곳家間]|名店|屋さん|スポット|\\b(?:${PLACES})\\b`, 'i');
-const MAX_ENTRIES = 30;
 const NOT_PLACES =
   /持ち物|コツ|方法|裏ワザ|注意点|理由|ポイント|アイテム|グッズ|商品|便利|\b(?:tips|hacks|mistakes|essentials|reasons|rules|ways|things (?:i wish|to know)|pack(?:ing)?)\b/i;
 
@@ -28,77 +27,6 @@ function promisedCount(text: string): number | null {
   const count = COUNT.exec(text)?.slice(1).find(Boolean)?.toLowerCase();
   if (!count) return null;
   return SPELLED.includes(count) ? SPELLED.indexOf(count) + 2 : Number(count);
-}
-
-/** The kind of list that a line could be an entry of. */
-function listOf({ text, mark, bullet, field, address }: Line, above?: Line, below?: Line): string | null {
-  if (!text) return null;
-  if (mark === 'number' || mark === 'time') return mark;
-  if (field || (address && !address.before)) return null;
-  if (mark) return /^[☀-⛿\ud800-\udfff]/.test(bullet) && mark === 'bullet' ? 'emoji' : bullet;
-  if (/^[【『「《[]/.test(text)) return text.charAt(0);
-  if (HANDLE.test(text)) return 'handle';
-  if (/^[^.!?。]{2,40}(?: [-–—] |: ?|\(| ?[|/→] ?)./.test(text)) return 'remark';
-  return above?.text === '' && below?.text && /^[^.!?。、]{2,30}$/.test(text) ? 'paragraph' : null;
-}
-
-function entryName({ text, address }: Line): string | null {
-  const words = (address?.before ?? text).replace(
-    /^\d{1,2}(?:[軒件]目|位)|^(?:ランチ|朝食?|昼食?|夜|夕食|カフェ|宿|[A-Za-z]+(?<=fast|unch|inner|offee|rinks|essert)) ?[:→] ?/,
-    '',
-  );
-  const name = nameOrHandle(words.replace(/ (?:for|if|when) [a-z].*/, '')) ?? mentionedIn(words);
-  return name && (words.includes(`@${name}`) || !isGeneric(name) || soundsLikePlace(name)) ? name : null;
-}
-
-function entriesOf(lines: Line[], starts: number[]): Place[] {
-  return starts.flatMap((at, i) => {
-    const section = lines.slice(at, Math.min(starts[i + 1] ?? Infinity, at + 8));
-    const [head, below] = section;
-    const labelled = section.find(
-      (line) => line.field === 'name' || (line.mark === 'pin' && !line.address && !line.field),
-    );
-    const shopName =
-      (labelled?.field === 'name' ? nameInLine(labelled.text) : null) ??
-      (head && entryName(head)) ??
-      (labelled && entryName(labelled)) ??
-      (head?.mark === 'number' && below && !below.field ? entryName(below) : null);
-    return shopName ? [{ shopName, address: section.find((line) => line.address)?.address?.text ?? null }] : [];
-  });
-}
-
-interface List {
-  kind: string;
-  places: Place[];
-  /** Whether every line of the list reads as a name. */
-  isAllNames: boolean;
-  /** Whether its entries say where they are, as dishes and tips do not. */
-  isLocated: boolean;
-}
-
-function lists(lines: Line[]): List[] {
-  const starts = new Map<string, number[]>();
-  for (const [at, line] of lines.entries()) {
-    const kind = listOf(line, lines[at - 1], lines[at + 1]);
-    if (!kind || (line.mark !== 'number' && COUNT.test(line.text))) continue;
-    const list = starts.get(kind) ?? [];
-    if (list.length < MAX_ENTRIES) starts.set(kind, [...list, at]);
-  }
-  return [...starts].flatMap(([kind, at]) => {
-    const places = at.length > 1 ? distinct(entriesOf(lines, at)) : [];
-    if (places.length < 2) return [];
-    const areas = at.filter(
-      (i) =>
-        lines[i + 1]?.field === 'access' ||
-        lines[i]?.text
-          .split(/ ?[(),/|@] ?| [-–—] /)
-          .slice(1)
-          .some(isArea),
-    );
-    const isLocated =
-      places.filter((place) => place.address).length > 1 || (areas.length > 1 && areas.length >= at.length / 2);
-    return { kind, places, isAllNames: places.length === at.length, isLocated };
-  });
 }
 
 const share = (places: Place[], test: (name: string) => boolean): number =>
@@ -122,8 +50,13 @@ function namesInRow(text: string): Place[] {
   const quoted = /(?:[「『][^「『」』]{1,30}[」』] ?[&と、・+×]? ?){2,12}/
     .exec(text)?.[0]
     .match(/[「『][^」』]+[」』]/g);
-  const listed = /[:!] ?([^:!.。]{5,200})/.exec(text)?.[1]?.split(/,? and |, |、| \/ /);
-  const isList = listed && listed.length > 2 && listed.every((name) => !/^[a-z]/.test(name.trim()));
+  const listed = (text.includes('→') ? text : /[:!。] ?([^:!.。]{5,200})/.exec(text)?.[1])?.split(
+    /,? and |, |、| \/ |→/,
+  );
+  const isList =
+    listed &&
+    listed.length > 2 &&
+    listed.every((name) => !/^[a-z]|[^ぁ-ん][でをにはが]./.test(name.trim()) && nameOrHandle(name.trim()));
   return named((quoted ?? (isList ? listed : [])).map((name) => nameOrHandle(name.trim())));
 }
 
@@ -138,13 +71,14 @@ export function readRoundUp(lines: Line[], blocks: Place[], mentions: Mention[])
   if (blocks.length === 0 && NOT_PLACES.test(opening) && !promisesPlaces) return [];
 
   const isAnnounced = (count ?? 0) > 1 || (blocks.length !== 1 && ROUND_UP.test(opening));
-  const found = lists(lines)
+  const found = listsOf(lines, (text) => COUNT.test(text))
     .filter(({ kind, places, isAllNames, isLocated }) => {
       if (isLocated || (places.length === count && promisesPlaces)) return true;
       const [placelike, dishlike] = [share(places, soundsLikePlace), share(places, soundsLikeDish)];
-      if (dishlike >= (promisesPlaces ? 0.9 : 0.6)) return false;
-      if (!isAnnounced) return blocks.length === 0 && placelike >= (kind === 'remark' ? 0.7 : 0.5);
+      if (dishlike >= (promisesPlaces ? 0.9 : 0.6) && !(places.length === count && /\b[Ii]n [A-Z]/.test(opening)))
+        return false;
       const isPlain = isAllNames && places.length > 2 && dishlike < 0.35;
+      if (!isAnnounced) return blocks.length === 0 && placelike >= (kind === 'remark' ? 0.7 : isPlain ? 0.3 : 0.5);
       return places.length === count || placelike >= 0.3 || kind === 'handle' || kind === 'number' || isPlain;
     })
     .map(({ places }) => places);
@@ -155,12 +89,15 @@ export function readRoundUp(lines: Line[], blocks: Place[], mentions: Mention[])
     withAddresses(named(mentions.filter(({ score }) => score >= least).map(({ name }) => name)), lines);
   const promised =
     count && count > 1
-      ? [...found, ...[CERTAIN, LIKELY, 1, 0.2].map(told)].find((places) => places.length === count)
+      ? [...found, ...[CERTAIN, LIKELY, 1, 0.1].map(told)].find((places) => places.length === count)
       : null;
   if (promised) return promised;
   if (isComplete && count === null && blocks.every((place) => place.address)) return blocks;
   const fullest = found.find((places) => places.length >= blocks.length);
   if (fullest || blocks.length > 1) return fullest ?? blocks;
   if (isAnnounced) return told(LIKELY);
-  return blocks.length === 0 && SEQUENCE.test(texts.join('\n')) ? told(CERTAIN - 1.5) : [];
+  if (blocks.length > 0) return [];
+  if (SEQUENCE.test(texts.join('\n'))) return told(CERTAIN - 1.5);
+  const visited = told(CERTAIN);
+  return visited.length > 2 ? visited : [];
 }

@@ -1,6 +1,6 @@
 import { isArea } from './areas';
 import { isEastAsian } from './cues';
-import { isGeneric, NAMING_START, soundsLikePlace } from './names';
+import { isGeneric, NAMING_END, NAMING_START, soundsLikeDish, soundsLikePlace } from './names';
 
 /** A stretch of a line that could be a name, and how much its form alone suggests one. */
 export interface Span {
@@ -14,18 +14,22 @@ const QUOTED = /[「『【《〈〖“"]([^「『【」』】》〉〗”"]{1,40
 const HANDLE_OR_TAG = /(?<![\w.])@(\w(?:[\w.]{0,28}\w)?)|#([^\s#]{2,30}?)(?= ?さん| [にへでの])/g;
 const WORD = "[A-ZÀ-Ý][\\wÀ-ſ'’-]{0,24}";
 const CAPITALISED = new RegExp(
-  `(?<![\\w@#'’/.-])(?:(?:St|Mt|Mr|Dr)\\. )?${WORD}(?: (?:(?:&|\\+|of|the|de|la|le|du|del|di|da|do|no) ){0,2}${WORD}){0,5}`,
+  `(?<![\\w@#'’/.-])(?:(?:St|Mt|Mr|Dr)\\. )?${WORD}(?: (?:(?:&|\\+|of|the|de|la|le|du|del|di|da|do|no|y|e|et) ){0,2}${WORD}){0,5}`,
   'g',
 );
 const OPENER =
-  /^(?:(?:I|I'm|I've|We|My|Our|This|That|It|If|So|But|And|Just|Finally|Today|Yesterday|Last|When|Then|A|An|At|In|To|From|Try|Tried|Trying|Visit|Visited|Visiting|Inside|Is|Why|How|What|Best|POV|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days?|January|February|March|April|June|July|August|September|October|November|December|Christmas)(?: |$))+/;
+  /^(?:(?:I|I'm|I've|We|My|Our|This|That|It|If|So|But|And|Just|Finally|Today|Yesterday|Last|When|Then|A|An|At|In|To|From|Find|Try|Tried|Trying|Visit|Visited|Visiting|Inside|Is|Why|How|What|Best|POV|(?:Mon|Tues|Wednes|Thurs|Fri|Satur|Sun)days?|January|February|March|April|June|July|August|September|October|November|December|Christmas)(?: |$))+/;
 
 /** What follows a Japanese or Korean name that has no quotes. */
 const PARTICLE =
-  / ?(?:さん|(?:[にへ]|まで)(?:初めて|また)?(?:行|いっ|来|伺|お邪魔|寄|立ち寄|泊|宿泊|訪|参拝|お参り)|へ(?![ぁ-ん])|にて|という|って(?=いう|お?店|[^ぁ-ん])|と申します|で(?![しもは])|(?<=[^ぁ-ん])(?:行っ|寄っ|[のは、。]|$)|(?<=[ぁ-ん])の(?=[^ぁ-ん])|에서|에 (?:다녀|갔|왔))/g;
+  / ?(?:さん|(?:[にへ]|まで)(?:初めて|また)?(?:行|いっ|来|伺|お邪魔|寄|立ち寄|泊|宿泊|訪|参拝|お参り)|へ(?![ぁ-ん])|にて|という|って(?=いう|お?店|[^ぁ-ん])|と申します|で(?![しもは])|(?<=[^ぁ-ん])(?:行っ|寄っ|[のは]|を見に)|の(?=[^ぁ-ん])|[、。,!]|$|에서|에 (?:다녀|갔|왔))/g;
 /** Where the words that lead up to such a name end. */
 const LEAD_IN =
-  /[、。!?,:()「」『』【】#@~\u2190-\u2bff\ud800-\udfff]|にある|のは|(?<=[^ぁ-んの])(?:[はでとにをがも]|から|[ぁ-ん]{0,7}[たるいなてに])(?=[^ぁ-ん])|(?<=[ぁ-ん])[はでにをが](?=[^ぁ-ん])|^(?:今日|昨日|先日|毎回|今回)は?|(?:毎回|結局|早速)|(?<=[가-힣]) /g;
+  /[、。!?,:()「」『』【】#@~\u2190-\u2bff\ud800-\udfff]|にある|のは|(?<=[^ぁ-んの])(?:[はでとにをがも]|から|がてら|[ぁ-ん]{0,7}[たるいなてに])(?=[^ぁ-ん])|(?<=[ぁ-ん])[はでにをが](?=[^ぁ-ん])|^(?:今日|昨日|先日|毎回|今回)は?|(?:毎回|結局|早速)|(?<=[가-힣]) |[的嘅咗]|去了|[來来]到|[這这][家間]|\d[軒件]目の/g;
+const SPACED_NAME =
+  /(?<=[ぁ-ー一-鿿]) ((?![でへにをがのは][^ぁ-ん])[々ぁ-ー一-鿿]{2,9}?)(?=さん|[でへをが]|[のは][^ぁ-ん]{2}|(?<=[^ ]{3})の[^、。]{3}|に[行来伺泊寄]|[、。!(@]|$)/g;
+const NAME_LIKE = /[A-Za-z]{2}$|・[ァ-ー]{1,10}$|にある[^、。]{2,12}$|(?:カフェ|ベーカリー|バー)$/;
+const MAX_PARTICLES = 24;
 const PERSON = /(?:[皆客奥娘供母父姉兄婆爺那員主人将長達友輩]|たく|みな|シェフ|スタッフ|オーナー)$/;
 
 /** The name at the end of a clause, and whether an area was named ahead of it. */
@@ -45,21 +49,40 @@ function closingName(clause: string): { name: string; isLocated: boolean } {
 }
 
 function unquoted(line: string): Span[] {
-  return [...line.matchAll(PARTICLE)].slice(0, 24).flatMap(({ 0: particle, index: end }) => {
-    const { name, isLocated } = closingName(line.slice(Math.max(0, end - 36), end));
-    if (name.length < 2 || PERSON.test(name) || /^\d|^この|^その|^お[店宿]/.test(name)) return [];
-    if (particle === 'の' && !soundsLikePlace(name) && !/^[A-Za-z]/.test(name)) return [];
-    const isDistinctive = soundsLikePlace(name) || /^[A-Za-z].{3}|^[ァ-ー]+・[ァ-ー・]+$/.test(name);
+  return [...line.matchAll(PARTICLE)].slice(0, MAX_PARTICLES).flatMap(({ 0: particle, index: end }) => {
+    const clause = line.slice(Math.max(0, end - 36), end);
+    // These follow any noun, so the words before them must look like a name already.
+    const isCommon = /^[のは、。,!]?$/.test(particle);
     if (
-      !isDistinctive &&
-      !isLocated &&
-      !/さん|いう|って|にて/.test(particle) &&
-      !/にある.?$/.test(line.slice(0, end - name.length))
+      isCommon &&
+      !NAMING_END.test(clause.slice(-5)) &&
+      !NAME_LIKE.test(clause) &&
+      !NAMING_START.test(clause.slice(-12))
     )
       return [];
-    return [
-      { text: name, start: end - name.length, end, score: (isDistinctive ? -0.4 : -1.1) + (isLocated ? 1.7 : 0) },
-    ];
+    const { name, isLocated } = closingName(clause);
+    if (name.length < 2 || PERSON.test(name) || /^\d|^この|^その|^お[店宿]/.test(name)) return [];
+    const isForeign = /^[A-Za-z].{3}|^[ァ-ー]+・[ァ-ー・]+$/.test(name);
+    const isDistinctive = isForeign || soundsLikePlace(name) || (particle === '에서' && soundsLikeDish(name));
+    const isIntroduced = /さん|いう|って|にて/.test(particle) || /にある.?$/.test(clause.slice(0, -name.length));
+    if (!isDistinctive && !isLocated && !isIntroduced) return [];
+    const score = (isForeign && /[ ・]/.test(name) ? 0.4 : isDistinctive ? -0.4 : -1.1) + (isLocated ? 1.7 : 0);
+    return [{ text: name, start: end - name.length, end, score }];
+  });
+}
+
+/** Japanese has no spaces between words, so one after a trade marks a name: うどん 麦の穂. */
+function spaced(line: string): Span[] {
+  return [...line.matchAll(SPACED_NAME)].flatMap(({ 1: given = '', index }) => {
+    const trade = closingName(line.slice(Math.max(0, index - 16), index)).name.replace(
+      /^.*(?:[ の]|[^ぁ-ん][はに](?=..))/,
+      '',
+    );
+    const isTrade = soundsLikePlace(trade) || soundsLikeDish(trade) || /.[処所舗]$/.test(trade);
+    const text = `${trade} ${given}`;
+    return trade && trade.length <= 8 && !isGeneric(given)
+      ? [{ text, start: index - trade.length, end: index + 1 + given.length, score: isTrade ? 1.2 : -0.3 }]
+      : [];
   });
 }
 
@@ -88,9 +111,10 @@ export function spansOf(line: string): Span[] {
     end: index + whole.length,
     score: handle ? (index === 0 ? 1.9 : 0) : 1,
   }));
-  const marked = [...quoted, ...linked];
-  const plain = (isEastAsian(line) ? unquoted(line.replace(/ ?(?:#[^\s#]+ ?)+$/, '')) : capitalised(line)).filter(
-    ({ start, end }) => !marked.some((span) => start < span.end && end > span.start),
-  );
-  return [...marked, ...plain].sort((a, b) => a.start - b.start);
+  const story = line.replace(/(?:^| )#.*#.*/, '');
+  const spans: Span[] = [...quoted, ...linked];
+  for (const found of isEastAsian(line) ? [spaced(story), unquoted(story)] : [capitalised(line)]) {
+    spans.push(...found.filter(({ start, end }) => !spans.some((span) => start < span.end && end > span.start)));
+  }
+  return spans.sort((a, b) => a.start - b.start);
 }

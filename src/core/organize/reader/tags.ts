@@ -1,25 +1,40 @@
-import { LIMITS } from '../../model';
+import { LIMITS, type BuiltInGenre } from '../../model';
 import { fold } from '../../text/fold';
 import { tagName } from '../../text/tidy';
 import type { Found } from './words/lexicon';
-import { findTopicWords, type Sense } from './words/topics';
+import { findTopicWords, type Sense, type Topic } from './words/topics';
 
 const MAX_TAGS = 5;
 const MAX_HASHTAGS = 60;
-const HASHTAG = /(?<![\w&/])#[\p{L}\p{N}_]+(?:#[\p{L}\p{N}_]+)*/gu;
+const HASHTAG = /(?<![\w&/])(?:#[\p{L}\p{M}\p{N}_]+)+/gu;
 const REACH_BAIT =
   /^(?:pr|ad|ads|sponsored|gifted|invited?|fyp.*|foryou.*|fy|viral.*|trend(?:ing)?|explore(?:r|page)?|reels?|shorts?|love|like|happy|cute|beautiful|yum(?:my)?|[fl]4[fl]|広告|提供|宣伝|案件|リール|タイアップ|プロモーション|광고|협찬|\d+)$|follow|like4|likefor|insta|gram$|tiktok|youtube|oftheday|porn|繋が|つなが|フォロ|いいね|拡散|おすすめ|オススメ|バズ|[スグ]タグラム|インスタ|映え|맞팔|선팔|좋아요|소통|스타그램/;
+
+const TOPICS: Record<BuiltInGenre, Topic[]> = {
+  Cooking: ['cooking', 'dish'],
+  Food: ['dining', 'dish'],
+  Travel: ['travel'],
+  Animals: ['animals'],
+  Fashion: ['fashion'],
+  Other: ['other'],
+};
 
 export const hashtagsOf = (text: string): string[] =>
   (text.match(HASHTAG) ?? []).flatMap((run) => run.slice(1).split('#')).slice(0, MAX_HASHTAGS);
 
-/** The hashtags that name a topic, then the topic words that the post uses most, then its other hashtags. */
-export function readTags(hashtags: string[], words: Found<Sense>[], shopNames: string[]): string[] {
+/** The hashtags that name a topic, then the words of its genre that the post uses most, then its other hashtags. */
+export function readTags(
+  hashtags: string[],
+  words: Found<Sense>[],
+  genre: BuiltInGenre,
+  shopNames: string[],
+): string[] {
   const useful = hashtags.map(tagName).filter((tag) => tag.length <= LIMITS.tagName && !REACH_BAIT.test(tag));
   const topical = useful.filter((tag) => findTopicWords(`#${tag}`).some(({ meaning }) => meaning.weight > 0));
   const uses = new Map<string, number>();
   for (const { word, meaning } of words)
-    if (meaning.role !== 'cue') uses.set(word, (uses.get(word) ?? 0) + meaning.weight);
+    if (meaning.role !== 'cue' && TOPICS[genre].includes(meaning.topic))
+      uses.set(word, (uses.get(word) ?? 0) + meaning.weight);
   const topics = [...uses]
     .sort((a, b) => b[1] - a[1])
     .map(([word]) => word)

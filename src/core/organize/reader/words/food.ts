@@ -26,7 +26,11 @@ birria nachos chowder crab mussel fish_and_chips boba chai cortado martini negro
 mushroom potato 고기 곱창 갈비 국수 김밥 볶음밥 비빔밥 라멘 초밥 소주 맥주 막걸리 라떼 滷肉飯 水餃 饺子 奶茶 豆花
 燒肉 烤肉 早餐 麵 kuchen kaffee brot gâteau fromage pâtes dolci pastel cerveza vino
 地鶏 炭火 串焼き おばんざい アジフライ
-rigatoni spaghetti tagliatelle linguine penne ramyeon quesadilla enchilada tamale flatbread`;
+rigatoni spaghetti tagliatelle linguine penne ramyeon quesadilla enchilada tamale flatbread
+gumbo jambalaya grits biscuit burrata tartare pâté tortilla fondue pierogi goulash shawarma jollof tagine poke mochi
+cinnamon_roll hash benedict パテ テリーヌ ジビエ 鴨 さつまいも 焼き芋 みかん りんご 桃 ぶどう メロン トマト お米
+新米 釜揚げ ぶっかけ
+trifle crumble cod hake duck venison フラペチーノ 布丁`;
 
 export const EATERIES = `
 カフェ 喫茶 喫茶店 純喫茶 珈琲店 茶房 茶屋 茶寮 甘味処 レストラン 食堂 定食 居酒屋 酒場 立ち飲み 角打ち バー バル ビストロ トラットリア
@@ -39,11 +43,16 @@ street_food food_truck afternoon_tea fine_dining
 そば処 食事処 寿司屋 立呑み 立ち呑み 立飲み 焙煎所 菓子工房 菓子店 和菓子屋 料理店 ラーメン屋 ブルワリー 醸造所 酒蔵
 ワイナリー スナック フードコート ristorante restaurante cantina bodega gelateria creamery teahouse tea_room tearoom
 winery distillery speakeasy gastropub smokehouse food_hall hawker chippy kissaten bäckerei panadería 포차 노포 빵집
-小吃店 夜市 麵館 面馆`;
+小吃店 夜市 麵館 面馆
+taberna tasca bouchon enoteca warung kopitiam 茶餐廳 冰室
+kissa shokudo menya`;
 
 export const DINING_CUES = `
 食べログ ぐるなび ホットペッパー ミシュラン 百名店 外食 実食 飲食店 名店 食レポ 注文 着丼 完食 替え玉 店主 大将 ごちそうさま ご馳走様 はしご酒 麺活 カフェ活
-tabelog michelin yelp foodie eats menu ordered waiter dining where_to_eat tasting_menu happy_hour barista takeaway takeout 探店`;
+tabelog michelin yelp foodie eats menu ordered waiter dining where_to_eat tasting_menu happy_hour barista takeaway takeout 探店
+お取り寄せ 産地直送
+並んだ 並んで 買えた 完売
+small_plates birthday_lunch birthday_dinner sunday_roast スタバ マクドナルド ミスド starbucks mcdonald`;
 
 export const MEAL_HINTS = `
 美味し おいし うまい 旨 絶品 食べ いただき 頂き 濃厚 ジューシー 食感 出汁 麺 肉 料理 ごはん ご飯 ドリンク お酒 和食 洋食 中華 イタリアン フレンチ
@@ -52,7 +61,8 @@ food eat ate eating delicious tasty yummy crispy flavour flavor dish meal lunch 
 sauce broth spicy fried grilled roast taste 맛있 메뉴 好吃
 塩 醤油 味噌 タレ ソース 卵 野菜 魚 甘さ 辛 サクサク もちもち 焼きたて 揚げたて 一杯 大盛 おかわり 満腹 お腹 朝食
 夕食 昼食 めし 飯 茶 酒 菓子 hungry sweet savoury savory juicy smoked braised baked egg fish meat portion served
-pint sip lecker essen délicieux manger delicioso comida buonissimo 먹 한잔 안주 美味`;
+pint sip lecker essen délicieux manger delicioso comida buonissimo 먹 한잔 안주 美味
+グラス 前菜 熟成`;
 
 export const COOKING = `
 レシピ 作り置き つくりおき 自炊 おうちごはん 家ごはん 手料理 献立 簡単レシピ 時短レシピ 節約レシピ 離乳食 幼児食 お菓子作り パン作り お弁当 副菜 常備菜
@@ -60,13 +70,15 @@ export const COOKING = `
 recipe baking meal_prep mealprep home_cooking homecooking air_fryer airfryer slow_cooker instant_pot one_pot one_pan
 레시피 집밥 요리 食譜 食谱 家常菜
 rezept recette receta ricetta receita 晩ごはん記録 今日の弁当 手仕事ごはん 梅仕事 ぬか漬け 低温調理 ホームベーカリー
-sourdough_starter home_baking homebaker homecook`;
+sourdough_starter home_baking homebaker homecook
+おうち居酒屋 おうちランチ おうちパン おうち焼肉 おうちバー 家飲み 宅飲み`;
 
 export const COOKING_CUES = `
 材料 作り方 大さじ 小さじ 適量 少々 人分 フライパン レンジ レンチン オーブン 炊飯器 予熱 下味 下ごしらえ 中火 弱火 強火 調味料 薄力粉 強力粉 片栗粉 みりん
 ingredient tbsp tsp tablespoon teaspoon preheat whisk simmer saute marinate knead how_to_make weeknight
 재료 만들기 만드는 큰술 做法
-recreate recreated copycat 再現 home_made`;
+recreate recreated copycat 再現 home_made
+`;
 
 export const COOKING_HINTS = `
 作りました 作った 作って 作れ 作る 焼きました 焼いた 焼いて 焼くだけ 混ぜ 炒め 煮込 茹で 漬け 加熱 冷蔵庫 冷凍 手作り 簡単 時短 おかず 晩ごはん 晩ご飯 夕飯 発酵 おうち
@@ -74,4 +86,5 @@ cook cooking bake homemade i_made stir chop mix boil oven pan skillet dough flou
 serves from_scratch at_home batch easy blend loaf method
 仕込 切って 入れて 加えて 揚げ焼き 蒸し こね 捏ね 余り 残り物 鍋に 火を 焦げ 自家製 作り 初挑戦 made cups minced
 diced sliced season drain toss roast_at proof hydration starter crumb pantry freezer fold 볶 끓 넣고 zutaten
-ingrédients ingredientes`;
+ingrédients ingredientes
+sugar zest vanilla yeast`;

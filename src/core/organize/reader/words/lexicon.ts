@@ -3,7 +3,7 @@ export interface Found<Meaning> {
   meaning: Meaning;
 }
 
-export type Lexicon<Meaning> = (text: string) => Found<Meaning>[];
+type Lexicon<Meaning> = (text: string) => Found<Meaning>[];
 
 const RUN = /#?[a-z\u00e0-\u017f]+|[\u3005\u3041-\u30fc\u4e00-\u9fff\uac00-\ud7a3]+/g;
 const KATAKANA = /[ァ-ー]/;
@@ -65,9 +65,11 @@ export function lexicon<Meaning>(lists: [words: string, meaning: Meaning][]): Le
     let head: Found<Meaning> | undefined;
     let tail: Found<Meaning> | undefined;
     for (let size = Math.min(tag.length - 2, LONGEST_HASHTAG); size >= SHORTEST_IN_HASHTAG; size--) {
-      head ??= known.get(tag.slice(0, size));
+      head ??= singular(tag.slice(0, size));
       tail ??= singular(tag.slice(-size));
     }
+    // Shorter words turn up inside others by chance, but for these two.
+    tail ??= known.get(/^(?:cat|dog)(?=l[io]|mom|dad)|(?:cat|dog)$/.exec(tag)?.[0] ?? '');
     if (head) found.push(head);
     if (tail) found.push(tail);
   }

@@ -29,7 +29,8 @@ things_to_do bucket_list
 大浴場 水風呂 外気浴 テント 焚き火 連泊 街並み 町並み 城下町 花見 ひまわり 苔 boarding lounge jet_lag abroad miles
 fare train_ride scenery valley cliff river forest harbour old_town swim entry tent
 フライト
-bus ticket_machine rail_pass 温泉街 県外`;
+bus ticket_machine rail_pass 温泉街 県外
+flew flying business_class economy seat`;
 
 const ANIMALS = `
 猫 ねこ ネコ 子猫 保護猫 犬 いぬ 子犬 保護犬 愛犬 愛猫 わんこ ワンコ にゃんこ 柴犬 トイプードル チワワ ダックス ポメラニアン コーギー レトリバー
@@ -44,7 +45,10 @@ horse goat donkey turtle gecko sloth animal pet wildlife 고양이 강아지 반
 shepherd chihuahua doodle hound hen backyard_chickens duckling goose sheep cow calf piglet pony ferret chinchilla
 budgie cockatiel tortoise lizard snake frog axolotl reptile squirrel raccoon deer bear wolf lion tiger monkey seal
 shark jellyfish puffin birding birdwatching hund hunde katze chien chat_noir perro gato cane gatto cachorro 댕댕이
-냥이 집사 毛孩`;
+냥이 집사 毛孩
+octopus orca manatee walrus crow raven pigeon eagle hawk heron swan flamingo hummingbird bee butterfly spider beetle
+insect zebra rhino hippo gorilla orangutan leopard cheetah kangaroo quokka wombat llama rat mutt pooch feline canine
+カラス スズメ ツバメ ハト ウミガメ マンタ チンアナゴ 野良猫 地域猫 生き物 いきもの`;
 
 const ANIMAL_PLACES = `
 動物園 動物公園 水族館 牧場 サファリ ドッグラン 乗馬クラブ zoo aquarium safari sanctuary dog_park petting_zoo animal_shelter
@@ -71,7 +75,8 @@ necklace clothing clothes uniqlo zara makeup grwm 패션 코디 데일리룩 穿
 スーツ ネクタイ スラックス ドレス ダウン トレンチ キャップ 靴下 ソックス 帯 香水 リップ アイシャドウ ファンデ
 スキンケア 春服 夏服 秋服 冬服 秋冬 春夏 骨格診断 パーソナルカラー eyewear sunglasses bracelet tote scarf suit
 blouse tshirt shorts leggings trench parka vest trainers sandal lipstick skincare perfume selvedge couture runway
-tailor sewing mode moda 옷 원피스 服飾`;
+tailor sewing mode moda 옷 원피스 服飾
+closet クローゼット`;
 
 const FASHION_HINTS = `
 着用 着こなし 試着 服 洋服 靴 丈 シルエット 骨格 低身長 身長 サイズ 購入品 プチプラ ブランド ヴィンテージ トップス 素材 革 リップ
@@ -87,16 +92,19 @@ gaming anime movie film music album vinyl guitar piano podcast comedy prank croc
 breaking council election government lawsuit stocks crypto tutorial unboxing skit 速報 政府 選挙 株価 確定申告 就活
 受験 資格試験 ライブ配信 実況 歌ってみた 家事 賃貸 洗濯
 explained explainer financial fund mortgage tax politics policy vote science physics math history_of education
-lecture review_unit 解説 検証 ドッキリ 雑談 考察`;
+lecture 解説 検証 ドッキリ 雑談 考察
+読了 小説 短編 文庫 新刊 主人公 作家 映画館 劇場版 マイクラ あつ森 ミニチュア ハンドメイド minecraft lego miniature
+fiction author booktok bookstagram episode tech`;
 
 /** Words that hold a topic word and say nothing of that topic. */
 const LOOKALIKES = `
 ジャパン メンバー カバー ナンバー シルバー オーバー サーバー ユーチューバー グローバル アドバイス カレンダー プリント プリンス アレンジ チャレンジ オレンジ
 カーペット ペットボトル サンドバッグ 茨城 宮城 城東 城南 城北 吉祥寺 高円寺 国分寺 天王寺 祐天寺 豪徳寺 神宮前 北海道 東海 海外 熱海 上海 海老 広島 福島 鹿児島
 徳島 島根 豊島 新宿 原宿 宿題 意味 趣味 興味 地味 猫舌 猫背 のそば すぐそば 肉体 筋肉 渡辺 犬山
-dog_friendly pet_friendly goat_cheese search_bar book_now book_ahead book_a to_book
+dog_friendly granola_bar protein_bar pet_friendly goat_cheese search_bar book_now book_ahead book_a to_book
 リスト リスク カメラ ダウンロード ベストセラー キャプション フライング フォーム フォロー パイプ インタビュー 飯田
-御茶ノ水 お茶の水 三軒茶屋 辛い時 bar_chart`;
+御茶ノ水 お茶の水 三軒茶屋 辛い時 bar_chart
+アドレス ストレス アクセス`;
 
 export type Topic = 'dish' | 'dining' | 'cooking' | 'travel' | 'animals' | 'fashion' | 'other';
 

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+import { readPost } from '.';
+
+const read = (description: string, title = '', note = '') => readPost({ title, description, note });
+const names = (description: string, title = '') => read(description, title).places.map((place) => place.shopName);
+
+describe('a shop block', () => {
+  it.each([
+    ['【店名】喫茶こだま\n【住所】\n東京都台東区谷中３ー２ー１ 2F', '喫茶こだま', '東京都台東区谷中3ー2ー1 2F'],
+    [
+      '固めのプリン\n━━━\nミナモ（minamo）\n@minamo\n⏰11:00-18:00\n大阪市北区中崎西1丁目6番22号',
+      'ミナモ',
+      '大阪市北区中崎西1丁目6番22号',
+    ],
+    ['𝗦𝗛𝗢𝗣　鮨 いそ波\n𝗔𝗗𝗗　札幌市中央区南3条西7丁目4-1', '鮨 いそ波', '札幌市中央区南3条西7丁目4-1'],
+    ['朝うどん。うどん 讃吉（高松市瓦町2-8-1）で一杯。', 'うどん 讃吉', '高松市瓦町2-8-1'],
+    [
+      '鮨 まつ田\n092-000-0000\n福岡県福岡市中央区西中洲3-19\nhttps://tabelog.com/x/',
+      '鮨 まつ田',
+      '福岡県福岡市中央区西中洲3-19',
+    ],
+    ["the slice 🍕 📍Lulu's, 418 E 9th St, New York, NY 10009 #pizza", "Lulu's", '418 E 9th St, New York, NY 10009'],
+    ['Name — Hollow Oak\nAddress — 27 Bridge Street, Leeds LS1 8EX', 'Hollow Oak', '27 Bridge Street, Leeds LS1 8EX'],
+    ['Kissa Hoshi, 2-3-1 Jingumae, Shibuya, Tokyo', 'Kissa Hoshi', '2-3-1 Jingumae, Shibuya, Tokyo'],
+    ['📍모퉁이 국수\n서울 마포구 동교로38길 27 1층', '모퉁이 국수', '서울 마포구 동교로38길 27 1층'],
+    ['店名：老陈面馆\n地址：上海市静安区愚园路520号', '老陈面馆', '上海市静安区愚园路520号'],
+  ])('is read from %j', (caption, shopName, address) => {
+    expect(read(caption).places).toEqual([{ shopName, address }]);
+  });
+
+  it("takes the account's name when the shop itself is speaking, and leaves out its sister branch", () => {
+    const caption = '本日も営業します\n品川区西五反田1-9-3\n系列店\nはなれ\n目黒区下目黒1-1-5';
+    const { places } = read(
+      `9 likes, 1 comments - torigo on May 2, 2026: "${caption}".`,
+      '焼鳥 とり伍 - Instagram: "本日も"',
+    );
+    expect(places).toEqual([{ shopName: '焼鳥 とり伍', address: '品川区西五反田1-9-3' }]);
+  });
+
+  it('is read from the note too', () => {
+    expect(read('', '', '店名：喫茶こだま').places).toEqual([{ shopName: '喫茶こだま', address: null }]);
+  });
+});
+
+describe('a name in prose', () => {
+  it.each([
+    ['仕事帰りにコトリ焼菓子店へ。レモンケーキを買った。', 'コトリ焼菓子店'],
+    ['町中華「だるま」で「五目チャーハン」を注文', 'だるま'],
+    ['「喫茶ロマン」は休みで、「珈琲こかげ」に入った', '珈琲こかげ'],
+    ['朝から @kohaku_coffee さんでラテ。@mika と久しぶりに', 'kohaku_coffee'],
+    ['クリームソーダが5色 #純喫茶 #神戸カフェ #喫茶ニューポート', '喫茶ニューポート'],
+    ['Finally got a table at Saltbox in Margate. The mussels!', 'Saltbox'],
+    ['We went to Kiln but the queue was mad, so ended up at Bramble for lamb.', 'Bramble'],
+  ])('is found in %j', (caption, name) => {
+    expect(names(caption)).toEqual([name]);
+  });
+});
+
+describe('a round-up', () => {
+  it.each([
+    ['純喫茶2選\n❶珈琲 灯台\nネルドリップ\n❷ミルクホール月\nプリン推し', ['珈琲 灯台', 'ミルクホール月']],
+    ['ラーメン巡り\n0:00 オープニング\n0:45 麺屋 一灯り\n5:10 中華そば ふじ', ['麺屋 一灯り', '中華そば ふじ']],
+    ['「餃子の福来」＆「バー月光」ではしご酒', ['餃子の福来', 'バー月光']],
+    ['cafes I study at 1) Moonbeam 2) Paper Cup 3) Ground Floor', ['Moonbeam', 'Paper Cup', 'Ground Floor']],
+    ['Coffee at Little Fern, then pizza at Dough Boys.', ['Little Fern', 'Dough Boys']],
+  ])('lists the places of %j', (caption, expected) => {
+    expect(names(caption)).toEqual(expected);
+  });
+
+  it('keeps each address with its own name', () => {
+    expect(read('■海猫珈琲\n鎌倉市長谷2-1-3\n\n■茶寮 凪\n鎌倉市小町1-5-6').places).toEqual([
+      { shopName: '海猫珈琲', address: '鎌倉市長谷2-1-3' },
+      { shopName: '茶寮 凪', address: '鎌倉市小町1-5-6' },
+    ]);
+  });
+});
+
+describe('a post with no place', () => {
+  it.each([
+    ['材料（2人分）\n①パスタを茹でる\n②ソースと混ぜる\nお仕事のご依頼\n東京都港区芝浦3-1-1', 'Cooking'],
+    ['セブンの新作「もちもち抹茶どら」美味しすぎた', 'Food'],
+    ['海外旅行の持ち物3選\n1. 変換プラグ\n2. 圧縮袋\n3. 常備薬', 'Travel'],
+    ['📍ソファの上\n本日も店長は寝ています #猫のいる暮らし', 'Animals'],
+    ['今日のコーデ\npants: @somebrand\n渋谷で撮影', 'Fashion'],
+    ['My morning routine. Fan mail: 120 Main Street, Austin, TX 78701', 'Other'],
+    ['', 'Other'],
+  ])('%j has only a genre', (caption, genre) => {
+    expect(read(caption)).toMatchObject({ genre, places: [], area: null });
+  });
+});
+
+describe('the area', () => {
+  it.each([
+    ['📍喫茶こだま\n小田急線下北沢駅から徒歩3分', '下北沢駅'],
+    ['蔵前のはるやでランチ #浅草グルメ', '蔵前'],
+    ['Best bagel in town\n📍Shoreditch, London', 'Shoreditch, London'],
+    ['📍喫茶こだま\nアクセス：京都駅からバスで40分', null],
+    ['📍喫茶こだま\n#渋谷カフェ #新宿カフェ', null],
+  ])('of %j is %j', (caption, area) => {
+    expect(read(caption).area).toBe(area);
+  });
+});
+
+describe('tags', () => {
+  it('leave out advertising, reach bait and the name of the shop', () => {
+    const caption = '📍喫茶こだま\n＃ＰＲ #喫茶こだま#純喫茶#Coffee #fyp #カフェ好きな人と繋がりたい #followme';
+    expect(read(caption).tags.slice(0, 2)).toEqual(['純喫茶', 'coffee']);
+    expect(read(caption).tags.join()).not.toMatch(/pr|こだま|fyp|繋|follow/);
+  });
+
+  it('come from topic words when there are no hashtags', () => {
+    expect(read('Ramen and gyoza by the museum. More ramen tomorrow.').tags).toEqual(['ramen', 'gyoza']);
+  });
+});
