@@ -1,6 +1,6 @@
 // Stands in for the native layer in every Jest test. The libraries' own JavaScript runs wherever it can.
 import { afterAll, beforeEach, jest } from '@jest/globals';
-import { NativeModules } from 'react-native';
+import { Dimensions, NativeModules } from 'react-native';
 import { device, eraseDevice, networkState, resetDevice } from './device';
 import { nativeFiles } from './native-files';
 import { nativeNetwork } from './native-network';
@@ -24,6 +24,9 @@ jest.unmock('react-native/Libraries/AppState/AppState');
 Object.assign(globalThis, {
   XMLHttpRequest: jest.requireActual<{ default: unknown }>('react-native/Libraries/Network/XMLHttpRequest').default,
 });
+
+const screen = { width: 390, height: 844, scale: 3, fontScale: 1 };
+Dimensions.set({ window: screen, screen });
 
 beforeEach(resetDevice);
 afterAll(eraseDevice);
