@@ -1,0 +1,62 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import { lazy, startTransition, Suspense, useState, type ReactElement } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useLanguage, useT } from '../../i18n';
+import { useApp, useOnline } from '../../queries/app';
+import { useSteadyRead } from '../../queries/read';
+import { HAS_BUNDLED_MAP } from '../../ui/map/host';
+import type { MapProps, MapView } from '../../ui/map/props';
+import { Notice } from '../../ui/Notice';
+import { space, themed } from '../../ui/theme';
+
+const MapCanvas = lazy(async () => ({ default: (await import('../../ui/map/MapCanvas')).MapCanvas }));
+
+type FromTheApp = 'label' | 'streetStyleUrl' | 'online' | 'names';
+type Optional = 'interactive' | 'onView' | 'onUnavailable';
+
+interface Props extends Omit<MapProps, FromTheApp | Optional>, Partial<Pick<MapProps, Optional>> {
+  /** It has no size of its own. */
+  style?: StyleProp<ViewStyle>;
+}
+
+const useStyles = themed((colours) => ({
+  frame: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colours.sunken },
+  explanation: { alignSelf: 'center', width: '100%', maxWidth: 420, paddingHorizontal: space.sm },
+}));
+
+/** A map, which is loaded when first shown. Where there can be none, it says why. */
+export function PlacesMap({ style, interactive = true, onView, onUnavailable, ...map }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const { hasMap, mapStyleUrl } = useApp().config;
+  const online = useOnline();
+  const [canDraw, setCanDraw] = useState(true);
+  const [view, setView] = useState<MapView | null>(null);
+  const names = useSteadyRead('listMapNames', view, useLanguage());
+
+  return (
+    <View style={[styles.frame, style]}>
+      {hasMap && canDraw ? (
+        <Suspense>
+          <MapCanvas
+            {...{ ...map, interactive, online, names }}
+            label={t('common.tabs.Map')}
+            streetStyleUrl={mapStyleUrl}
+            onView={(next) => {
+              if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
+              onView?.(next);
+            }}
+            onUnavailable={() => {
+              setCanDraw(false);
+              onUnavailable?.();
+            }}
+          />
+        </Suspense>
+      ) : (
+        <View style={styles.explanation}>
+          <Notice icon={MapIcon} title={t('map.noMap')} text={t(hasMap ? 'map.noWebGl' : 'map.noKey')} />
+        </View>
+      )}
+    </View>
+  );
+}

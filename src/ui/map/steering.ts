@@ -1,0 +1,36 @@
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { cameraFor, type Size } from './camera';
+import type { Camera, MapProps } from './props';
+
+export const GLIDE_MS = 450;
+
+/** Where a map with nothing to show starts. */
+const JAPAN: Camera = { centre: { lat: 36.5, lng: 137.5 }, zoom: 3.6 };
+
+export const firstCamera = ({ fit = [], maxZoom, padding }: MapProps, size: Size, furthest: number): Camera =>
+  cameraFor(fit, { size, padding, maxZoom }, furthest) ?? JAPAN;
+
+/** Carries out a map's `fit` and `show`. `size` is null until the map can be moved. */
+export function useSteering(
+  { ref, fit = [], maxZoom, padding }: MapProps,
+  size: Size | null,
+  furthest: number,
+  move: (camera: Camera, ms: number) => void,
+): void {
+  useImperativeHandle(ref, () => ({
+    show(points, zooms) {
+      const camera = size && cameraFor(points, { size, padding, ...zooms }, furthest);
+      if (camera) move(camera, GLIDE_MS);
+    },
+  }));
+
+  const fitted = useRef<string>(undefined);
+  const wanted = JSON.stringify([maxZoom, fit.map(({ lat, lng }) => [lat, lng])]);
+  const follow = useEffectEvent(() => {
+    if (!size) return;
+    const camera = cameraFor(fit, { size, padding, maxZoom }, furthest);
+    if (camera) move(camera, fitted.current === undefined || fitted.current === wanted ? 0 : GLIDE_MS);
+    fitted.current = wanted;
+  });
+  useEffect(() => follow(), [wanted, size?.width, size?.height]);
+}
