@@ -105,3 +105,23 @@ for (const [fault, answer] of Object.entries(BROKEN)) {
     await expect(field(page, 'Title')).toHaveValue('Mended');
   });
 }
+
+test('the bookmarklet shares the page that it is used on', async ({ page, context, samples }) => {
+  await start(page);
+  await page.goto('/settings');
+  const bookmarklet = await page.getByRole('link', { name: 'Save to Saved Places' }).getAttribute('href');
+  const other = await context.newPage();
+  await other.goto(samples.recipe);
+  await other.evaluate((href) => void (location.href = href!), bookmarklet);
+
+  await button(page, 'Save').click();
+  await expect(button(page, /^Edit Fluffy/)).toBeVisible();
+});
+
+test('sample places come and go in one tap each', async ({ page }) => {
+  await start(page);
+  await button(page, 'Try a few sample places').click();
+  await expect(card(page, 'Sensō-ji').locator('img')).toHaveJSProperty('naturalWidth', 720);
+  await button(page, 'Remove samples').click();
+  await expect(button(page, 'Paste URLs')).toBeVisible();
+});

@@ -1,16 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, type ReactElement, type ReactNode } from 'react';
+import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
 import { VisibleContext } from '../queries/read';
 import { useNavigator } from '../screens/routes';
+import { KeptContext } from '../screens/shared/kept-state';
 import { CrashBoundary } from './Interruptions';
 
 function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   const navigation = useNavigator();
+  const [kept] = useState(() => new Map<string, unknown>());
   return (
     <VisibleContext value={useIsFocused()}>
-      <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-        <Suspense>{children}</Suspense>
-      </CrashBoundary>
+      <KeptContext value={kept}>
+        <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+          <Suspense>{children}</Suspense>
+        </CrashBoundary>
+      </KeptContext>
     </VisibleContext>
   );
 }

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon, type IconShape } from './Icon';
+import { Inline } from './Stack';
 import { Text, type Tone } from './Text';
-import { radius, space, themed, TOUCH, useColours } from './theme';
+import { radius, space, themed, TOUCH, useColours, useIsWide } from './theme';
 import { Touchable } from './Touchable';
 
 const TONES = { primary: 'onAccent', secondary: 'ink', quiet: 'accent', danger: 'danger' } satisfies Record<
@@ -23,6 +24,8 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
+const StretchContext = createContext(false);
+
 const useStyles = themed((colours) => ({
   base: {
     minHeight: TOUCH,
@@ -39,6 +42,8 @@ const useStyles = themed((colours) => ({
   secondary: { backgroundColor: colours.surface, borderWidth: 1, borderColor: colours.hairline },
   quiet: { paddingHorizontal: space.md },
   danger: { backgroundColor: colours.dangerSoft },
+  stretched: { flexGrow: 1, minHeight: 48 },
+  bar: { justifyContent: 'flex-end' },
   label: { flexShrink: 1, fontSize: 15 },
 }));
 
@@ -53,6 +58,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const stretched = useContext(StretchContext);
   const tone = TONES[kind];
   const colour = useColours()[tone];
   return (
@@ -61,12 +67,22 @@ export function Button({
       disabled={disabled}
       aria-busy={busy}
       aria-label={fullLabel ?? label}
-      style={[styles.base, styles[kind], style]}
+      style={[styles.base, styles[kind], stretched && styles.stretched, style]}
     >
       {busy ? <ActivityIndicator color={colour} aria-hidden /> : icon && <Icon shape={icon} size={18} tone={tone} />}
       <Text variant="strong" tone={tone} centred style={styles.label}>
         {label}
       </Text>
     </Touchable>
+  );
+}
+
+/** The buttons that end a screen or a sheet. On a phone they share its width; at a desk they keep to the right. */
+export function ButtonBar({ style, children }: { style?: StyleProp<ViewStyle>; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Inline wrap style={[styles.bar, style]}>
+      <StretchContext value={!useIsWide()}>{children}</StretchContext>
+    </Inline>
   );
 }

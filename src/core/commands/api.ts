@@ -10,6 +10,7 @@ export { loadImage, readImageUri } from './items/images';
 export * from './organize';
 export * from './places';
 export * from './plans';
+export * from './samples';
 export * from './saving/receipt';
 export * from './saving/save';
 export * from './saving/waiting';

@@ -9,6 +9,11 @@ export const en = {
   backup: 'Back up and restore',
   lastBackup: 'Last backup: {{date}}',
   noBackup: 'No backup yet',
+  bookmarklet: {
+    title: 'Save from any page',
+    text: 'Drag this to your bookmarks bar. Click it on any page to save that page here.',
+    link: 'Save to Saved Places',
+  },
   language: 'Language',
   appearance: 'Appearance',
   system: 'System',
@@ -34,6 +39,11 @@ export const ja: Translation<typeof en> = {
   backup: 'バックアップと復元',
   lastBackup: '前回のバックアップ：{{date}}',
   noBackup: 'バックアップはまだありません',
+  bookmarklet: {
+    title: 'どのページからでも保存',
+    text: 'これをブックマークバーにドラッグしてください。保存したいページでクリックすると、ここに保存できます。',
+    link: '行きたいメモに保存',
+  },
   language: '言語',
   appearance: '外観',
   system: '端末の設定',

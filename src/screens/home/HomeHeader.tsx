@@ -4,7 +4,7 @@ import Sparkles from 'lucide-react-native/icons/sparkles';
 import { useState, type ReactElement } from 'react';
 import type { ItemFilter } from '../../core/library/filter';
 import { useT } from '../../i18n';
-import { useStatus } from '../../queries/read';
+import { useRead, useStatus } from '../../queries/read';
 import { Button } from '../../ui/Button';
 import { Group, Row } from '../../ui/Group';
 import { Inline, Stack } from '../../ui/Stack';
@@ -13,6 +13,7 @@ import { radius, space, themed, TOUCH } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { OrganizeSheet } from '../organize/OrganizeSheet';
 import { useNavigator } from '../routes';
+import { useDeleteItems } from '../shared/delete-items';
 import { usePlanStatus } from '../shared/plan-status';
 import { ExportSheet } from '../transfer/ExportSheet';
 
@@ -30,6 +31,26 @@ const useStyles = themed((colours) => ({
   },
 }));
 
+function SamplesNote(): ReactElement | null {
+  const t = useT();
+  const styles = useStyles();
+  const deleteItems = useDeleteItems();
+  const ids = useRead('listSampleIds');
+  if (!ids?.length) return null;
+  return (
+    <Inline wrap style={styles.line}>
+      <Text variant="caption" tone="muted">
+        {t('home.samples')}
+      </Text>
+      <Button
+        kind="quiet"
+        label={t('home.removeSamples')}
+        onPress={() => deleteItems(ids, (api) => api.removeSamples())}
+      />
+    </Inline>
+  );
+}
+
 /** What scrolls away above the cards: the plan's banner, the waiting links, and an action on all that is shown. */
 export function HomeHeader({ filter, filtered }: { filter: ItemFilter; filtered: boolean }): ReactElement {
   const t = useT();
@@ -41,7 +62,7 @@ export function HomeHeader({ filter, filtered }: { filter: ItemFilter; filtered:
   const close = (): void => setSheet(undefined);
 
   return (
-    <Stack gap="sm" style={styles.header}>
+    <Stack gap="xs" style={styles.header}>
       <Inline wrap style={styles.line}>
         <Touchable
           onPress={() =>
@@ -61,6 +82,7 @@ export function HomeHeader({ filter, filtered }: { filter: ItemFilter; filtered:
           <Button kind="quiet" icon={Sparkles} label={t('home.organizeAll')} onPress={() => setSheet('organize')} />
         )}
       </Inline>
+      <SamplesNote />
       {status?.waitingCount ? (
         <Group>
           <Row

@@ -1,6 +1,6 @@
-import { useState } from 'react';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import type { ItemEdits } from '../../core/library/edits';
+import { useKeptState } from '../shared/kept-state';
 import { tagsOf, type TagInput } from '../shared/TagEditor';
 
 export type FormValues = Required<
@@ -37,7 +37,7 @@ function differing<T extends object>(values: T, from: T): Partial<T> {
 }
 
 export function useItemForm(item: ItemDetail): ItemForm {
-  const [changes, setChanges] = useState(NONE);
+  const [changes, setChanges] = useKeptState(`item ${item.id}`, NONE);
   const { title, note, genreId, eventDate, toVisit } = item;
   const stored = {
     title,

@@ -19,6 +19,7 @@ import { useAct } from '../shared/act';
 import { usePlanStatus } from '../shared/plan-status';
 import { Screen } from '../shared/Screen';
 import { ExportSheet } from '../transfer/ExportSheet';
+import { Bookmarklet } from './Bookmarklet';
 import { DeleteAllSheet } from './DeleteAllSheet';
 import { Preferences } from './Preferences';
 
@@ -52,6 +53,7 @@ export function SettingsScreen(): ReactElement {
           <Row icon={Archive} title={t('settings.backup')} detail={lastBackup} onPress={() => navigate('Backup')} />
         </Group>
       </Section>
+      <Bookmarklet />
       {settings && <Preferences settings={settings} />}
       <Section title={t('settings.about')}>
         <Group>

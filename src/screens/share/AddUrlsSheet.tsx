@@ -1,5 +1,5 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { LIMITS } from '../../core/model';
 import { readPasted } from '../../core/saving/pasted';
 import { useT } from '../../i18n';
@@ -10,6 +10,7 @@ import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { useToast } from '../../ui/Toast';
 import { useBusyAct } from '../shared/act';
+import { useKeptState } from '../shared/kept-state';
 import { Sheet } from '../shared/Sheet';
 import { useArrivals } from './arrivals';
 import { LineList } from './LineList';
@@ -26,7 +27,7 @@ export function AddUrlsSheet({ open, onClose, onSaved }: Props): ReactElement | 
   const toast = useToast();
   const arrivals = useArrivals();
   const [act, busy] = useBusyAct();
-  const [text, setText] = useState('');
+  const [text, setText] = useKeptState('links', '');
   const settledText = useDeferredValue(text);
   const { links, linklessLines, linesKept } = useMemo(() => readPasted(settledText), [settledText]);
   if (!open) return null;

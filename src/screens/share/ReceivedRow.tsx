@@ -12,9 +12,11 @@ import { ItemRow } from '../shared/ItemRow';
 
 export function ReceivedRow({
   link: { url, state, cards },
+  photo,
   onOpen,
 }: {
   link: LinkProgress;
+  photo: boolean;
   onOpen(id: string): void;
 }): ReactElement {
   const t = useT();
@@ -35,6 +37,7 @@ export function ReceivedRow({
         <Stack key={card.id} gap="none">
           <ItemRow
             card={card}
+            photo={photo}
             detail={[hostOf(url), statusOf(card)].filter(Boolean).join(' · ')}
             trailing={
               <>

@@ -2,6 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { Receipt } from '../../core/commands/saving/save';
 import { hostOf } from '../../core/links/url';
 import { LIMITS } from '../../core/model';
@@ -14,6 +15,7 @@ import { Notice } from '../../ui/Notice';
 import { Stack } from '../../ui/Stack';
 import { useGoBack, type ScreenProps } from '../routes';
 import { useBusyAct, useProblemText } from '../shared/act';
+import { CardPhoto } from '../shared/CardPhoto';
 import { ItemRow } from '../shared/ItemRow';
 import { Screen } from '../shared/Screen';
 import { useArrivals } from './arrivals';
@@ -28,6 +30,8 @@ const TITLES = {
   duplicate: 'share.alreadySaved',
   noLink: 'common.appName',
 } as const;
+
+const styles = StyleSheet.create({ photo: { width: '100%', maxHeight: 340, aspectRatio: 1.3 } });
 
 function Overflow({ receipt }: { receipt: Receipt }): ReactElement {
   const t = useT();
@@ -62,6 +66,9 @@ export function ShareReceiverScreen({ navigation }: ScreenProps<'ShareReceiver'>
     receipts.flatMap(({ links }) => links),
   );
   const state = receiverState(unsaved, problem, progress);
+
+  const cards = 'links' in state ? [] : (progress ?? []).flatMap((link) => link.cards);
+  const onlyCard = cards.length === 1 ? cards[0] : undefined;
 
   useEffect(() => navigation.addListener('beforeRemove', clear), [navigation, clear]);
 
@@ -104,6 +111,7 @@ export function ShareReceiverScreen({ navigation }: ScreenProps<'ShareReceiver'>
       {state.kind === 'noLink' && <EmptyState icon={Link2Off} title={t('share.noLink')} text={t('share.noLinkText')} />}
       {receipts.map((receipt, i) => receipt.overflow.length > 0 && <Overflow key={i} receipt={receipt} />)}
       <Stack gap="xs">
+        {onlyCard && <CardPhoto card={onlyCard} style={styles.photo} />}
         {'links' in state &&
           state.links
             .slice(0, LIMITS.linksPerBatch)
@@ -111,7 +119,7 @@ export function ShareReceiverScreen({ navigation }: ScreenProps<'ShareReceiver'>
               <ItemRow key={i} card={{ url, title: title ?? hostOf(url), localThumbPath: null }} detail={url} />
             ))}
         {progress?.map((link, i) => (
-          <ReceivedRow key={i} link={link} onOpen={(id) => navigation.push('Item', { id })} />
+          <ReceivedRow key={i} link={link} photo={!onlyCard} onOpen={(id) => navigation.push('Item', { id })} />
         ))}
       </Stack>
     </Screen>

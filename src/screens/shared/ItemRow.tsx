@@ -15,6 +15,8 @@ interface Props extends Pick<TouchableProps, 'role' | 'aria-checked' | 'testID'>
   /** The site's name, if left out. */
   detail?: string;
   detailTone?: Tone;
+  /** False where the photo is already shown beside it. */
+  photo?: boolean;
   onPress?(): void;
   /** Beside the pressable part, so it may hold controls of its own. */
   trailing?: ReactNode;
@@ -31,13 +33,14 @@ export function ItemRow({
   title = card.title,
   detail = hostOf(card.url),
   detailTone = 'muted',
+  photo = true,
   onPress,
   trailing,
   ...access
 }: Props): ReactElement {
   const content = (
     <>
-      <CardPhoto card={card} small style={styles.photo} />
+      {photo && <CardPhoto card={card} small style={styles.photo} />}
       <Stack gap="none" fill>
         <Text variant="strong" numberOfLines={2}>
           {title}

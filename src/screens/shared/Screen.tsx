@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
+import { ButtonBar } from '../../ui/Button';
 import { FormScroll, OnKeyboard } from '../../ui/device/Keyboard';
 import { IconButton } from '../../ui/IconButton';
 import { Inline } from '../../ui/Stack';
@@ -34,7 +35,7 @@ const useStyles = themed((colours) => ({
   column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
   footer: { borderTopWidth: 1, borderColor: colours.hairline, backgroundColor: colours.paper },
-  footerButtons: { justifyContent: 'flex-end', padding: space.md, paddingHorizontal: space.lg },
+  footerButtons: { padding: space.md, paddingHorizontal: space.lg },
 }));
 
 /** The frame of every screen: safe areas, the header and the footer. */
@@ -86,9 +87,7 @@ export function Screen({
       )}
       {footer ? (
         <OnKeyboard style={styles.footer}>
-          <Inline wrap style={[styles.column, styles.footerButtons]}>
-            {footer}
-          </Inline>
+          <ButtonBar style={[styles.column, styles.footerButtons]}>{footer}</ButtonBar>
         </OnKeyboard>
       ) : null}
     </View>

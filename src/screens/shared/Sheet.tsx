@@ -4,6 +4,7 @@ import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
 import { VisibleContext } from '../../queries/read';
+import { ButtonBar } from '../../ui/Button';
 import { AboveKeyboard } from '../../ui/device/Keyboard';
 import { IconButton } from '../../ui/IconButton';
 import { Inline } from '../../ui/Stack';
@@ -36,7 +37,7 @@ const useStyles = themed((colours) => ({
   header: { paddingLeft: space.lg, paddingRight: space.sm, paddingTop: space.md },
   scroll: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.lg, padding: space.lg, paddingTop: space.sm },
-  footer: { justifyContent: 'flex-end', padding: space.lg, paddingTop: space.sm },
+  footer: { padding: space.lg, paddingTop: space.sm },
 }));
 
 /**
@@ -79,11 +80,7 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
           ) : (
             <View style={styles.tall}>{children}</View>
           )}
-          {footer ? (
-            <Inline wrap style={styles.footer}>
-              {footer}
-            </Inline>
-          ) : null}
+          {footer ? <ButtonBar style={styles.footer}>{footer}</ButtonBar> : null}
         </View>
       </AboveKeyboard>
       <ToastHost atTop />

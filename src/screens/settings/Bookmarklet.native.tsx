@@ -1,0 +1,2 @@
+/** A phone has its share menu. */
+export const Bookmarklet = (): null => null;
