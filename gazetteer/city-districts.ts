@@ -13,7 +13,9 @@ const SEOUL = `Jongno-gu 종로구 鍾路区 37.574 126.984; Jung-gu 중구 中�
   Gangseo-gu 강서구 江西区 37.555 126.842; Guro-gu 구로구 九老区 37.497 126.878; Geumcheon-gu 금천구 衿川区 37.465 126.895;
   Yeongdeungpo-gu 영등포구 永登浦区 37.521 126.910; Dongjak-gu 동작구 銅雀区 37.503 126.947;
   Gwanak-gu 관악구 冠岳区 37.480 126.945; Seocho-gu 서초구 瑞草区 37.493 127.012; Gangnam-gu 강남구 江南区 37.514 127.043;
-  Songpa-gu 송파구 松坡区 37.508 127.110; Gangdong-gu 강동구 江東区 37.540 127.138`;
+  Songpa-gu 송파구 松坡区 37.508 127.110; Gangdong-gu 강동구 江東区 37.540 127.138;
+  Myeongdong 명동 明洞 37.563 126.985; Hongdae 홍대 弘大 37.555 126.923; Seongsu 성수 聖水 37.544 127.056;
+  Itaewon 이태원 梨泰院 37.534 126.994; Insadong 인사동 仁寺洞 37.574 126.985; Apgujeong 압구정 狎鴎亭 37.527 127.033`;
 
 const TAIPEI = `Zhongzheng 中正區 25.037 121.519; Datong 大同區 25.061 121.514; Zhongshan 中山區 25.060 121.532;
   Songshan 松山區 25.054 121.557; Da'an 大安區 25.033 121.543; Wanhua 萬華區 25.036 121.501; Xinyi 信義區 25.034 121.567;

@@ -37,3 +37,5 @@ export const ancestorsOf = ({ parent }: Entry): Entry[] => (parent ? [parent, ..
 
 export const pointOrParents = ({ point, parent }: Entry): Point | undefined =>
   point ?? (parent && pointOrParents(parent));
+
+export const isTokyoWard = ({ kind, ja = '' }: Entry): boolean => kind === 'municipality' && ja.endsWith('区');

@@ -1,5 +1,5 @@
 import type { Point } from '../src/core/model';
-import { kmBetween } from '../src/core/places/gazetteer/places';
+import { KM_PER_DEGREE, kmBetween } from '../src/core/places/gazetteer/places';
 
 function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? 0;
@@ -38,7 +38,6 @@ export const reachOf = (centre: Point, points: Point[]): number =>
   );
 
 const CELL_DEGREES = 0.03;
-const KM_PER_DEGREE = 111.2;
 
 /** Returns a function that lists the things within some kilometres of a point in Japan, nearest first. */
 export function indexByPoint<T extends { point: Point }>(things: T[]): (point: Point, km: number) => T[] {

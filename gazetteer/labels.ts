@@ -1,14 +1,15 @@
 import { LAST_LABEL_ZOOM } from '../src/core/places/gazetteer/schema';
-import { isLocated, type Entry, type LocatedEntry } from './entry';
+import { isLocated, isTokyoWard, type Entry, type LocatedEntry } from './entry';
 
 /** A zoom-0 map is 512 pixels wide, so a name gets a square of 128. */
 const SQUARES_ACROSS = 4;
 const SMALLEST_CITY = 8000;
 const FIRST_STATION_ZOOM = 10;
 
-function firstZoomOf({ kind, fame, ja }: Entry): number | null {
+function firstZoomOf(entry: Entry): number | null {
+  const { kind, fame, ja } = entry;
   if (kind === 'station') return FIRST_STATION_ZOOM;
-  if (kind === 'ward') return FIRST_STATION_ZOOM - 1;
+  if (kind === 'ward' || isTokyoWard(entry)) return FIRST_STATION_ZOOM - 1;
   // Tokyo is a city only in everyday speech.
   if (kind !== 'municipality' && ja !== '東京都' && (kind !== 'city' || fame < SMALLEST_CITY)) return null;
   return Math.max(0, Math.ceil((6.2 - Math.log10(fame + 1000)) * 3));

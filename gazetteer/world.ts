@@ -18,9 +18,17 @@ const KNOWN_ABROAD = 20_000;
 const WELL_KNOWN = 250_000;
 /** What an official name has and the everyday one lacks: Frankfurt am Main, Cebu City. */
 const QUALIFIER =
-  / \(.*| (?:am|an der|im|in|in der|bei|ob der|upon|on) .*|-(?:sur|en|les|upon|on)-.*| City$| [Ss]ubdistrict$| New Town$|^Khwaeng |-(?:si|gun)$|(?<=..)[市区]$/;
+  / \(.*| (?:am|an der|im|in|in der|bei|ob der|upon|on) .*|-(?:sur|en|les|upon|on)-.*| City$| [Ss]ubdistrict$| New Town$|^Khwaeng |-(?:si|gun|gu)$|(?<=..)[市区]$/;
 const REGION_WORDS =
   /^(?:State|Province|Canton|Region|Emirate) of | (?:Province|Region|Governorate|County|District|City)$|-do$/;
+
+/** No source names regions in Japanese. These are the ones that travellers go to by name. */
+const REGIONS_IN_JAPANESE: Record<string, string[]> = {
+  'US.HI': ['ハワイ', 'ハワイ州'],
+  'US.CA': ['カリフォルニア', 'カリフォルニア州'],
+  'ID.02': ['バリ島', 'バリ'],
+  'KR.01': ['済州島', '済州', 'チェジュ島', '제주도'],
+};
 
 const CANADIAN_PROVINCES: Record<string, string> = {
   '01': 'AB',
@@ -88,10 +96,11 @@ export function readWorld(
     placeAmong(country, inCountry);
     for (const [regionCode, inRegion] of Map.groupBy(inCountry, ({ admin }) => admin[0] ?? '')) {
       const name = areaNames.get(`${code}.${regionCode}`);
-      const region = name ? newEntry({ kind: 'region', parent: country, en: name }) : undefined;
+      const japanese = REGIONS_IN_JAPANESE[`${code}.${regionCode}`] ?? [];
+      const region = name ? newEntry({ kind: 'region', parent: country, en: name, ja: japanese[0] }) : undefined;
       if (region) {
         placeAmong(region, inRegion);
-        addKeys(region, 'full', [region.en, region.en.replace(REGION_WORDS, '')].map(nameKey));
+        addKeys(region, 'full', [region.en, region.en.replace(REGION_WORDS, ''), ...japanese].map(nameKey));
         addKeys(region, 'short', [nameKey(postalAbbreviation(code, regionCode) ?? '')]);
         regions.set(`${code}.${regionCode}`, region);
       }

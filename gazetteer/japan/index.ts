@@ -1,4 +1,4 @@
-import { ancestorsOf, isLocated, type Entry } from '../entry';
+import { ancestorsOf, isLocated, isTokyoWard, type Entry } from '../entry';
 import { middleOf, reachOf } from '../geometry';
 import type { GeoNames } from '../geoname';
 import { readAreas } from './areas';
@@ -14,6 +14,9 @@ import { readTowns } from './towns';
 const PEOPLE_PER_TOWN = 300;
 const USUAL_REACH_KM = 8;
 
+/** Tokyo's wards are municipalities, and are known as parts of one very large city. */
+const TOKYO_WARD_FAME = 1_000_000;
+
 /** Gives each area a point, an extent and a size from the places inside it. */
 function measure(areas: Entry[], towns: Entry[]): void {
   const inside = new Map(areas.map((area): [Entry, Entry[]] => [area, []]));
@@ -25,6 +28,7 @@ function measure(areas: Entry[], towns: Entry[]): void {
     // The middle of a wide municipality's outline may be in the mountains. Its towns are where people are.
     if (!area.point || (area.kind !== 'prefecture' && points.length > entries.length / 2)) area.point = middle;
     area.reachKm = area.point && points.length > 10 ? reachOf(area.point, points) : USUAL_REACH_KM;
+    if (isTokyoWard(area)) area.fame = TOKYO_WARD_FAME;
     area.fame ||=
       area.kind === 'prefecture'
         ? entries.reduce((sum, { kind, fame }) => sum + (kind === 'municipality' ? fame : 0), 0)

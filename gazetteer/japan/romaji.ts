@@ -5,17 +5,27 @@ import { oneLine } from '../../src/core/text/tidy';
 
 export const latinKey = (romaji: string): string => romajiKey(nameKey(romaji));
 
-export const kanaKey = (kana: string): string => latinKey(toRomaji(kana));
+const SYLLABLE = /[っッ]?[ぁ-ゖァ-ヺ][ぁぃぅぇぉゃゅょァィゥェォャュョ]?/g;
+/** wanakana is slow to call, and there are few syllables. */
+const syllables = new Map<string, string>();
 
-/** As on signs and in addresses, with long vowels left short: ジングウマエ is Jingumae. */
+function romanise(syllable: string): string {
+  const romaji = syllables.get(syllable) ?? toRomaji(syllable);
+  syllables.set(syllable, romaji);
+  return romaji;
+}
+
+/** As on signs and in addresses, with long vowels left short: ジングウマエ is Jingumae, though イノウエ is Inoue. */
 export function signName(kana: string): string {
   const romaji = kana.replace(/[ぁ-ゖァ-ヺー]+/g, (run) =>
-    toRomaji(run.replace(/ー/g, ''))
-      .replace(/o[ou](?!e)/g, 'o')
+    run
+      .replace(/ー/g, '')
+      .replace(SYLLABLE, romanise)
+      .replace(/oo|(?<!n)ou|ou(?!e)/g, 'o')
       .replace(/uu/g, 'u'),
   );
-  return oneLine(romaji.replace(/(?<=[a-z])(?=\d)/g, ' ').replace(/(?<=\d)(?=[a-z])/g, '-')).replace(
-    /(?<=^| )[a-z]/g,
-    (first) => first.toUpperCase(),
-  );
+  const spaced = romaji.replace(/(?<=[a-z])(?=\d)/g, ' ').replace(/(?<=\d)(?=[a-z])/g, '-');
+  return oneLine(spaced).replace(/(?<=^| )[a-z]/g, (first) => first.toUpperCase());
 }
+
+export const kanaKey = (kana: string): string => latinKey(signName(kana));

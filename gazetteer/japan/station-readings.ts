@@ -1,7 +1,7 @@
 /** Guesses how a station's name is read, since the list of stations has no readings that may be stored. */
 import type { Point } from '../../src/core/model';
 import { toKanjiNumber } from '../../src/core/places/gazetteer/numerals';
-import { kmBetween } from '../../src/core/places/gazetteer/places';
+import { isWithinKm } from '../../src/core/places/gazetteer/places';
 import { pointOrParents, type Entry } from '../entry';
 import { LOANWORDS } from './loanwords';
 import type { Dictionary, Piece } from './readings';
@@ -49,11 +49,11 @@ export function stationReader(places: Entry[], dictionary: Dictionary): (name: s
     const namesakes = spoken.get(text.replace(/[ヶが]/g, 'ケ')) ?? [];
     const pieces = [...Map.groupBy(namesakes, ({ sound }) => sound)].map(([sound, places]) => {
       const local = text.length > 1 || name === text;
-      const nearby = local && places.some((place) => place.point && kmBetween(place.point, point) < LOCAL_KM);
+      const nearby = local && places.some((place) => place.point && isWithinKm(place.point, point, LOCAL_KM));
       return { start, end, sound, cost: (nearby ? 0.5 : 1.25) - (0.45 * places.length) / namesakes.length };
     });
     const english = LOANWORDS.get(text);
-    if (english) pieces.push({ start, end, sound: ` ${english} `, cost: 0.1 });
+    if (english) pieces.push({ start, end, sound: ` ${english} `, cost: -0.1 });
     if (/^[ぁ-ゖァ-ヴーA-Z・]+$/.test(text)) pieces.push({ start, end, sound: text.replace('・', ' '), cost: 0.9 });
     if (/^[ヶケ]$/.test(text)) pieces.push({ start, end, sound: 'ガ', cost: 0.3 });
     return pieces;

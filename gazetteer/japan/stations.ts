@@ -15,6 +15,7 @@ interface Stop {
 }
 
 const SAME_STATION_KM = 1;
+const INTERCHANGE_KM = 0.5;
 const OPERATOR =
   /^(?:JR|地下鉄|京急|京成|京王|小田急|東武|西武|名鉄|近鉄|阪急|阪神|京阪|南海|山陽|西鉄|広電|電鉄)(?=..)/;
 
@@ -67,8 +68,9 @@ export function readStations(areas: Entry[], towns: Entry[], dictionary: Diction
   return stops.map(({ name, point, lines }) => {
     const [ja = name, aside = ''] = name.split(/駅?[(〈]|[)〉]/);
     const readings = readingsOf(ja, point);
-    // Lines that meet in a dense network are the best sign of how many people use a station.
-    const fame = Math.round(lines * (stopsNear(point, 15).length + 5) * 100);
+    // Lines that meet, at this station or across the street, in a dense network are the best sign of a busy place.
+    const meeting = stopsNear(point, INTERCHANGE_KM).reduce((sum, stop) => sum + stop.lines, lines) / 2;
+    const fame = Math.round(meeting * (stopsNear(point, 15).length + 5) * 100);
     const station = newEntry({ kind: 'station', parent: areaAt(point), ja, en: signName(readings[0] ?? ja), fame });
     const plain = ja.replace(OPERATOR, '');
     addKeys(station, 'full', [nameKey(ja), nameKey(name), kanaKey(readings[0] ?? '')]);

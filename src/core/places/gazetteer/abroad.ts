@@ -11,6 +11,7 @@ import { clauseAround, overlap, textOf } from './words';
 const COMPACT_KM = 35;
 /** A town of this size outweighs a postcode that lies elsewhere. */
 const LARGE_TOWN = 20_000;
+const WELL_KNOWN_REGION = 1_000_000;
 /** Two readings closer in score than this are a toss-up. */
 const CLEAR_LEAD = 0.2;
 
@@ -34,7 +35,9 @@ function districtOf(city: CityReading, { words, mentions }: AddressAbroad): Plac
   };
   return (
     inside.find((other) => fillsClause(words, other)) ??
-    inside.find((other) => holdsOnly(words, clauseAround(words, other), [other]) && other.start > 0) ??
+    inside.find(
+      (other) => holdsOnly(words, clauseAround(words, other), [other, city]) && words[other.end]?.script !== 'digits',
+    ) ??
     inside.find(isNamed)
   )?.place;
 }
@@ -73,7 +76,7 @@ function wideArea({ words, mentions, country }: AddressAbroad): Place | undefine
       const names = country ? [mention, country] : [mention];
       if (country && mention.place.reachKm <= COMPACT_KM) return holdsOnly(words, clauseAround(words, mention), names);
       const isAll = holdsOnly(words, { start: 0, end: words.length }, names);
-      return isAll && (country !== null || mention.place.fame > 1_000_000);
+      return isAll && (country !== null || mention.place.fame > WELL_KNOWN_REGION || mention.place.ja !== '');
     })
     .sort((a, b) => b.place.fame - a.place.fame);
   return region?.place ?? (country && country.place.reachKm <= COMPACT_KM ? country.place : undefined);
@@ -92,7 +95,11 @@ export async function locateAbroad(file: GazetteerFile, address: AddressAbroad):
   const area = wideArea(address);
   const pieces = 1 + (address.country ? 1 : 0) + (best?.support ?? 0);
   // "California" is the state, whatever village shares its name.
-  const meansArea = area?.kind === 'region' && area.reachKm > COMPACT_KM && area.fame > (best?.place.fame ?? 0) * 30;
+  const meansArea =
+    area?.kind === 'region' &&
+    area.reachKm > COMPACT_KM &&
+    best?.place.within[0] !== area.id &&
+    area.fame > (best?.place.fame ?? 0) * 2;
   if (!best || meansArea) return area ? { place: area, pin: pinAt(area), pieces } : null;
   const isRival = ({ score, place }: CityReading): boolean =>
     best.score - score < CLEAR_LEAD && kmBetween(place, best.place) > NEARBY_KM;

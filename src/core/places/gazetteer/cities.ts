@@ -1,7 +1,7 @@
 /** Weighs each mention of a city outside Japan against the rest of the address. */
 import { endsText, fillsClause, holdsOnly, postcodeIn } from './clauses';
 import type { Mention } from './mentions';
-import { kmBetween, type Place } from './places';
+import { isWithinKm, type Place } from './places';
 import { clauseAround, isBreak, isInside, overlap, textOf, type Word } from './words';
 
 export interface AddressAbroad {
@@ -20,6 +20,9 @@ export interface CityReading extends Mention {
 }
 
 export const NEARBY_KM = 30;
+/** Cities whose names are everyday English, and mean the city only in an address. */
+const COMMON_WORD =
+  /^(?:mobile|paradise|orange|independence|enterprise|surprise|sunrise|reading|victoria|aurora|centennial|riverside|providence|harmony|paramount|sunnyside|westside|eastside|downtown|chinatown)$/;
 const BIG_CITY = 100_000;
 const SMALL_CITY = 10_000;
 
@@ -31,30 +34,35 @@ function postcodeAgreement(words: Word[], { detail: prefixes }: Place): number {
   return prefixes.split(' ').some((prefix) => postcode.startsWith(prefix)) ? 1 : -1;
 }
 
+/** Chinese and Korean addresses have no commas, and mark the city with 市 or 시. */
+function isCalledCity(words: Word[], { start, end }: Mention): boolean {
+  const name = textOf(words, start, end);
+  if (words[start]?.script !== 'japanese') return /^[가-힣]{2,}시$/.test(name);
+  return name.length > 1 && (name.endsWith('市') || /^(?:特別|広域)?市/.test(textOf(words, end, end + 3)));
+}
+
 function read(city: Mention, { words, mentions, country }: AddressAbroad): CityReading {
   const { place, start, end } = city;
   const others = mentions.filter((other) => !overlap(other, city));
   const regions = others.filter(
     (region) => region.place.id === place.within[0] && (region.form !== 'short' || region.start >= end),
   );
-  const neighboured = others.some(
-    (other) =>
-      other.place.kind === 'city' &&
-      other.place.id !== place.id &&
-      fillsClause(words, other) &&
-      kmBetween(other.place, place) < NEARBY_KM,
+  const neighbours = others.filter(
+    (other) => other.place.kind === 'city' && other.place.id !== place.id && isWithinKm(other.place, place, NEARBY_KM),
   );
+  const clause = clauseAround(words, city);
+  // As in Shoreditch London, with no comma.
+  const paired = neighbours.filter((other) => holdsOnly(words, clause, [city, other]) && isInside(other, clause));
+  const neighboured = paired.length > 0 || neighbours.some((other) => fillsClause(words, other));
   const postcode = postcodeAgreement(words, place);
   const support = Number(regions.length > 0) + Number(neighboured) + Number(postcode > 0);
 
-  const clause = clauseAround(words, city);
-  const known = [...regions, ...(country ? [country] : [])];
+  const known = [...regions, ...paired, ...(country ? [country] : [])];
   const opens = holdsOnly(words, { start: clause.start, end: start }, known);
   const closes = holdsOnly(words, { start: end, end: clause.end }, known);
   const afterPostcode = /^\d{4}/.test(words[start - 1]?.text ?? '');
   const latin = /^[a-z]/.test(words[start]?.text ?? '');
-  const calledCity = /^[^a-z]{2,}[市시]$/.test(textOf(words, start, words[end]?.text === '市' ? end + 1 : end));
-  const alone = (closes && (opens || afterPostcode)) || calledCity;
+  const alone = (closes && (opens || afterPostcode)) || isCalledCity(words, city);
   const isStreet = clause.start === 0 && words.slice(0, clause.end).some(({ text }) => /^\d{1,3}$/.test(text));
 
   const score =
@@ -88,7 +96,7 @@ function isBelievable(reading: CityReading, { words, country }: AddressAbroad): 
     return numbered && inItsPlace && place.fame >= BIG_CITY * 3;
   }
   if (support > 0) return true;
-  if (form !== 'full' && /^[a-z]{1,4}$/.test(name)) return false;
+  if (COMMON_WORD.test(name) || (form !== 'full' && /^[a-z]{1,4}$/.test(name))) return false;
   return place.fame >= BIG_CITY || (form === 'full' && place.fame >= SMALL_CITY && (numbered || name.length > 7));
 }
 

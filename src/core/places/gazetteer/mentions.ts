@@ -19,6 +19,8 @@ interface Spelling extends Span {
 
 export const STATION_WORD = /^(?:駅|station|sta|stn|eki)$/;
 const LONGEST_NAME = { japanese: 14, letters: 6 };
+/** A text that could mean more places than this is a list of names and no address, and would be slow to weigh. */
+const MOST_MENTIONS = 2000;
 const KOREAN_SUFFIX = /(?:특별자치[시도]|특별시|광역시|[시군])$/;
 
 function spellingsIn(words: Word[]): Spelling[] {
@@ -42,12 +44,20 @@ function spellingsIn(words: Word[]): Spelling[] {
 
 async function lookUp(file: GazetteerFile, spellings: Spelling[], ranges: IdRange[]): Promise<Mention[]> {
   const byKey = new Map<string, Spelling[]>();
-  for (const spelling of spellings) byKey.set(spelling.key, [...(byKey.get(spelling.key) ?? []), spelling]);
-  return (await placesNamed(file, [...byKey.keys()], ranges)).flatMap(({ key, form, place }) =>
-    (byKey.get(key) ?? [])
-      .filter(({ where }) => where !== (isAbroad(place) ? 'japan' : 'abroad'))
-      .map(({ start, end, altered }) => ({ start, end, place, form: altered ? 'other' : form })),
-  );
+  for (const spelling of spellings) {
+    const same = byKey.get(spelling.key);
+    if (same) same.push(spelling);
+    else byKey.set(spelling.key, [spelling]);
+  }
+  const mentions: Mention[] = [];
+  for (const { key, form, place } of await placesNamed(file, [...byKey.keys()], ranges)) {
+    for (const { start, end, where, altered } of byKey.get(key) ?? []) {
+      if (where !== (isAbroad(place) ? 'japan' : 'abroad'))
+        mentions.push({ start, end, place, form: altered ? 'other' : form });
+    }
+    if (mentions.length > MOST_MENTIONS) return [];
+  }
+  return mentions;
 }
 
 const VOICING: Record<string, string> = {

@@ -1,34 +1,37 @@
-import type { GazetteerFile } from './places';
+import { isAbroad, type GazetteerFile } from './places';
 import type { Found, GeocodedPlace, Language } from './results';
-import { isAbroad } from './places';
+
+/** Below this size a city needs its region to be told from its namesakes. */
+const KNOWN_BY_COUNTRY = 250_000;
 
 export const nameColumn = (language: Language): string => (language === 'ja' ? 'coalesce(ja, en)' : 'en');
 
-function fullName({ place, pin, chome }: Found, names: string[], language: Language): string {
-  const [own = '', ...areas] = names;
-  const isStation = place.kind === 'station' && pin.precision === 'station';
-  if (language === 'en') {
-    const first = isStation ? `${own} Station` : chome ? `${own} ${chome}-chome` : own;
-    return [first, ...areas]
-      .filter((name, at, all) => name !== all[at - 1] || (at === 1 && place.kind === 'town'))
-      .join(', ');
+function inEnglish({ place, pin, chome }: Found, own: string, areas: string[]): string {
+  const first = pin.precision === 'station' ? `${own} Station` : chome ? `${own} ${chome}-chome` : own;
+  // Kyoto, Kyoto is said once. The town of Shibuya in Shibuya is not the ward.
+  const repeats = (name: string, at: number): boolean =>
+    name === (at > 0 ? areas[at - 1] : place.kind === 'town' ? undefined : first);
+  return [first, ...areas.filter((name, at) => !repeats(name, at))].join(', ');
+}
+
+function inJapanese({ place, pin, chome }: Found, own: string, areas: string[]): string {
+  if (isAbroad(place)) {
+    const where = (place.fame < KNOWN_BY_COUNTRY ? areas : areas.slice(-1)).filter((name) => name !== own);
+    return where.length > 0 ? `${own}（${where.reverse().join('・')}）` : own;
   }
-  if (isAbroad(place)) return [...new Set(names)].join('、');
   const address = areas.slice(0, -1).reverse().join('');
-  if (place.kind === 'station' || place.kind === 'district') return `${own}${isStation ? '駅' : ''}（${address}）`;
-  return `${address}${own}${chome ? `${chome}丁目` : ''}`;
+  if (place.kind !== 'station' && place.kind !== 'district') return `${address}${own}${chome ? `${chome}丁目` : ''}`;
+  return `${own}${pin.precision === 'station' ? '駅' : ''}（${address}）`;
 }
 
 /** Gives each place its name and those of the areas that it lies in, in one query. */
 export async function describe(file: GazetteerFile, found: Found[], language: Language): Promise<GeocodedPlace[]> {
-  const chains = found.map(({ place }) => [place.id, ...place.within]);
   const rows = await file.execute(
     `SELECT id, ${nameColumn(language)} AS name FROM places WHERE id IN (SELECT value FROM json_each(?))`,
-    [JSON.stringify(chains.flat())],
+    [JSON.stringify(found.flatMap(({ place }) => [place.id, ...place.within]))],
   );
-  const names = new Map(rows.map(({ id, name }) => [id, String(name)]));
-  return found.map((one, at) => ({
-    ...one.pin,
-    name: fullName(one, chains[at]?.map((id) => names.get(id) ?? '') ?? [], language),
-  }));
+  const names = new Map(rows.map(({ id, name }) => [id, name]));
+  const nameOf = (id: number): string => String(names.get(id));
+  const phrase = language === 'ja' ? inJapanese : inEnglish;
+  return found.map((one) => ({ ...one.pin, name: phrase(one, nameOf(one.place.id), one.place.within.map(nameOf)) }));
 }

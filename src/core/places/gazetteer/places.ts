@@ -1,8 +1,8 @@
 /** Reads places from the file. Lists are bound as JSON, so that each statement is prepared once. */
 import { getDistance } from 'geolib';
 import { PRECISIONS, type Point, type Precision } from '../../model';
-import type { SqlConnection, SqlRow } from '../../ports';
-import { FIRST_TOWN, FORMS, KINDS, UNITS_PER_DEGREE, type Form, type Kind } from './schema';
+import type { SqlConnection, SqlRow, SqlValue } from '../../ports';
+import { FIRST_TOWN, FORMS, KINDS, toUnits, UNITS_PER_DEGREE, type Form, type Kind } from './schema';
 
 export type GazetteerFile = Pick<SqlConnection, 'execute'>;
 export type IdRange = [first: number, last: number];
@@ -36,12 +36,17 @@ export interface PostalArea {
   precision: Precision;
 }
 
-export const PLACE_COLUMNS = `p.id, p.kind, p.ja, p.parent, a.parent AS second, b.parent AS third, c.parent AS fourth,
+export const KM_PER_DEGREE = 111.2;
+const CANDIDATES = 40;
+/** How many names that begin alike are searched for the nearest. */
+const NEARBY_SCAN = 1500;
+
+const PLACE_COLUMNS = `p.id, p.kind, p.ja, p.parent, a.parent AS second, b.parent AS third, c.parent AS fourth,
   p.lat IS NOT NULL AS located, coalesce(p.lat, a.lat, b.lat) AS lat, coalesce(p.lng, a.lng, b.lng) AS lng,
   iif(p.id < ${FIRST_TOWN}, p.fame, a.fame) AS fame, p.detail, reach, first_town, last_town`;
 
 /** Follows a table or subquery `n` that has a `place` column. */
-export const PLACE_JOINS = `CROSS JOIN places p ON p.id = n.place LEFT JOIN places a ON a.id = p.parent
+const PLACE_JOINS = `CROSS JOIN places p ON p.id = n.place LEFT JOIN places a ON a.id = p.parent
   LEFT JOIN places b ON b.id = a.parent LEFT JOIN places c ON c.id = b.parent LEFT JOIN areas ON areas.place = p.id`;
 
 export const pointOf = (row: SqlRow): Point => ({
@@ -50,6 +55,10 @@ export const pointOf = (row: SqlRow): Point => ({
 });
 
 export const kmBetween = (a: Point, b: Point): number => getDistance(a, b) / 1000;
+
+/** The same as comparing `kmBetween`, and quick to say no. */
+export const isWithinKm = (a: Point, b: Point, km: number): boolean =>
+  Math.abs(a.lat - b.lat) * KM_PER_DEGREE < km && kmBetween(a, b) < km;
 
 export const isAbroad = ({ kind }: Place): boolean => kind === 'city' || kind === 'region' || kind === 'country';
 
@@ -68,7 +77,7 @@ function placeOf(row: SqlRow): Place {
   };
 }
 
-export const namedPlaceOf = (row: SqlRow): NamedPlace => ({
+const namedPlaceOf = (row: SqlRow): NamedPlace => ({
   key: String(row.key),
   form: FORMS[Number(row.form)] as Form,
   place: placeOf(row),
@@ -81,6 +90,40 @@ export async function placesNamed(file: GazetteerFile, keys: string[], ranges: I
     `SELECT n.key, n.form, ${PLACE_COLUMNS} FROM json_each(?) ids CROSS JOIN json_each(?) wanted
      CROSS JOIN names n ON n.key = wanted.value AND n.place BETWEEN ids.value ->> 0 AND ids.value ->> 1 ${PLACE_JOINS}`,
     [JSON.stringify(ranges), JSON.stringify(keys)],
+  );
+  return rows.map(namedPlaceOf);
+}
+
+/** The best known, the exact and the nearest of the places in `ids` with a name that begins so. */
+export async function placesBeginning(
+  file: GazetteerFile,
+  prefix: string,
+  ids: IdRange,
+  near?: Point,
+): Promise<NamedPlace[]> {
+  // A few letters begin some foreign name of nearly every large city.
+  const skippedForm = /^[a-z]{1,4}$/.test(prefix) ? FORMS.indexOf('other') : -1;
+  const between = `SELECT key, place, form FROM names
+    WHERE key BETWEEN ? AND ? AND +place BETWEEN ? AND ? AND form != ?`;
+  const upTo = (last: string): SqlValue[] => [prefix, last, ...ids, skippedForm];
+  const beginning = upTo(`${prefix}\uffff`);
+  const rows = await file.execute(
+    `SELECT n.key, n.form, ${PLACE_COLUMNS} FROM (
+       SELECT * FROM (${between} ORDER BY place LIMIT ${CANDIDATES})
+       UNION SELECT * FROM (${between} LIMIT ${CANDIDATES})
+       UNION SELECT * FROM (
+         SELECT key, place, form FROM (${between} LIMIT ?)
+         CROSS JOIN places p ON p.id = place LEFT JOIN places a ON a.id = p.parent
+         ORDER BY abs(coalesce(p.lat, a.lat, 0) - ?) + abs(coalesce(p.lng, a.lng, 0) - ?) LIMIT ${CANDIDATES})
+     ) n ${PLACE_JOINS}`,
+    [
+      ...beginning,
+      ...upTo(prefix),
+      ...beginning,
+      near && !/^[a-z]{1,2}$/.test(prefix) ? NEARBY_SCAN : 0,
+      toUnits(near?.lat ?? 0),
+      toUnits(near?.lng ?? 0),
+    ],
   );
   return rows.map(namedPlaceOf);
 }

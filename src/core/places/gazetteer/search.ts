@@ -3,56 +3,48 @@ import { LIMITS, type Point } from '../../model';
 import { locate } from './geocode';
 import { describe } from './naming';
 import { pinAt } from './pins';
-import {
-  isAbroad,
-  kmBetween,
-  namedPlaceOf,
-  PLACE_COLUMNS,
-  PLACE_JOINS,
-  type GazetteerFile,
-  type NamedPlace,
-} from './places';
+import { isAbroad, kmBetween, placesBeginning, type GazetteerFile, type IdRange, type NamedPlace } from './places';
 import type { Found, GeocodedPlace, Language } from './results';
-import { toUnits } from './schema';
 import { romajiKey } from './spelling';
 import { nameKey } from './words';
 
 const MOST_RESULTS = 8;
-const CANDIDATES = 30;
-/** How many names that begin alike are searched for the nearest. */
-const NEARBY_SCAN = 1500;
-const STATION_ENDING = /(?:駅|えき|\s+(?:sta(?:t(?:i(?:on?)?)?)?|eki))\s*$/i;
+const EVERY_PLACE: IdRange = [0, Number.MAX_SAFE_INTEGER];
+const STATION_ENDING = /(?:駅|\s(?:st(?:a(?:t(?:i(?:on?)?)?)?)?|eki))$/i;
+/** The start of a town's name after its municipality, as 神 in 渋谷区神. */
+const UNFINISHED_TOWN = /[市区町村]\s?([^市区町村\s]+)$/;
 
 /** The keys that the typed text may begin: as written, and as romaji, under which kana are found too. */
-function prefixesOf(typed: string): { written: string; romaji: string | null } {
+function prefixesOf(typed: string): string[] {
   const written = nameKey(typed).replace(/(?<=[\u4e00-\u9fff])[けがのつ]$/, '');
-  const sounds = /^[ぁ-ゖー]+$/.test(written) ? toRomaji(typed.normalize('NFKC')) : written;
-  return { written, romaji: /^[a-z]/i.test(sounds) ? romajiKey(nameKey(sounds)) : null };
+  const sounds = /^[ぁ-ゖー]+$/.test(written) ? nameKey(toRomaji(typed.normalize('NFKC'))) : written;
+  return written ? [...new Set([written, romajiKey(sounds)])] : [];
 }
 
-/** The best known, the exact and the nearest of the places with a name that begins so. */
-async function beginningWith(file: GazetteerFile, prefix: string, near?: Point): Promise<NamedPlace[]> {
-  const range = 'SELECT key, place, form FROM names WHERE key >= ? AND key < ?';
-  const bounds = [prefix, `${prefix}\uffff`];
-  const point = near ? [near.lat, near.lng].map(toUnits) : [0, 0];
-  const rows = await file.execute(
-    `SELECT n.key, n.form, ${PLACE_COLUMNS} FROM (
-       SELECT * FROM (${range} ORDER BY place LIMIT ${CANDIDATES})
-       UNION SELECT * FROM (SELECT key, place, form FROM names WHERE key = ? LIMIT ${CANDIDATES})
-       UNION SELECT * FROM (
-         SELECT key, place, form FROM (${range} LIMIT ?)
-         CROSS JOIN places p ON p.id = place LEFT JOIN places a ON a.id = p.parent
-         ORDER BY abs(coalesce(p.lat, a.lat, 0) - ?) + abs(coalesce(p.lng, a.lng, 0) - ?) LIMIT ${CANDIDATES})
-     ) n ${PLACE_JOINS}`,
-    [...bounds, prefix, ...bounds, near ? NEARBY_SCAN : 0, ...point],
-  );
-  return rows.map(namedPlaceOf);
-}
-
+/** Each point is a place ten times as well known, or ten times as near. */
 function relevance({ key, form, place }: NamedPlace, prefixes: string[], near?: Point): number {
-  const fame = Math.log10(place.fame + 1000) - (place.kind === 'town' ? 1.5 : 0);
-  const nearness = near ? 3 - Math.min(3, Math.log10(1 + kmBetween(near, place))) : 0;
-  return fame + nearness + (prefixes.includes(key) ? 2 : 0) - (form === 'other' && /^[a-z]/.test(key) ? 2.5 : 0);
+  const rarelyMeant = place.kind === 'town' || place.kind === 'region' || place.kind === 'prefecture';
+  return (
+    Math.log10(place.fame + 1000) +
+    (near ? 3 - Math.min(3, Math.log10(1 + kmBetween(near, place))) : 0) +
+    (isAbroad(place) ? 0 : 1) +
+    (prefixes.includes(key) ? 1.5 : 0) -
+    (rarelyMeant ? 1.5 : 0) -
+    (form === 'other' ? 1.5 : 0)
+  );
+}
+
+async function byPrefix(file: GazetteerFile, typed: string, ids: IdRange, near?: Point): Promise<Found[]> {
+  const wantsStation = STATION_ENDING.test(typed);
+  const prefixes = prefixesOf(typed.replace(STATION_ENDING, ''));
+  const [asWritten = [], asRomaji = []] = await Promise.all(
+    prefixes.map((prefix) => placesBeginning(file, prefix, ids, near)),
+  );
+  return [...asWritten, ...asRomaji.filter(({ place }) => !isAbroad(place))]
+    .filter(({ place }) => (wantsStation ? place.kind === 'station' : place.kind !== 'country'))
+    .map((match) => ({ place: match.place, relevance: relevance(match, prefixes, near) }))
+    .sort((a, b) => b.relevance - a.relevance)
+    .map(({ place }) => ({ place, pin: pinAt(place) }));
 }
 
 export async function search(
@@ -61,25 +53,15 @@ export async function search(
   language: Language,
   near?: Point,
 ): Promise<GeocodedPlace[]> {
-  const text = typed.slice(0, LIMITS.address);
-  const wantsStation = STATION_ENDING.test(text);
-  const { written, romaji } = prefixesOf(text.replace(STATION_ENDING, ''));
-  if (!written) return [];
+  const text = typed.slice(0, LIMITS.address).trim();
+  if (!nameKey(text)) return [];
+  const [address, named] = await Promise.all([locate(file, text), byPrefix(file, text, EVERY_PLACE, near)]);
+  const unfinished = UNFINISHED_TOWN.exec(text)?.[1];
+  const towns = unfinished && address?.place.towns ? await byPrefix(file, unfinished, address.place.towns) : [];
 
-  const prefixes = romaji && romaji !== written ? [written, romaji] : [written];
-  const [address, asWritten = [], asRomaji = []] = await Promise.all([
-    locate(file, text),
-    ...prefixes.map((prefix) => beginningWith(file, prefix, near)),
-  ] as const);
-  const named = [...asWritten, ...asRomaji.filter(({ place }) => !isAbroad(place))]
-    .filter(({ place }) => (wantsStation ? place.kind === 'station' : place.kind !== 'country' || place.located))
-    .map((match) => ({ place: match.place, relevance: relevance(match, prefixes, near) }))
-    .sort((a, b) => b.relevance - a.relevance)
-    .map(({ place }): Found => ({ place, pin: pinAt(place) }));
-
-  // A bare name is ranked with its namesakes; anything more is an address, and comes first.
+  // A bare name takes its turn among its namesakes. Anything more is an address, and comes first.
   const isBareName = address && !address.chome && named.some(({ place }) => place.id === address.place.id);
-  const found = address && !isBareName ? [address, ...named] : named;
+  const found = [...towns, ...(address && !isBareName ? [address] : []), ...named];
   const described = await describe(file, found.slice(0, MOST_RESULTS * 4), language);
   return described
     .filter(({ name }, at) => described.findIndex((other) => other.name === name) === at)

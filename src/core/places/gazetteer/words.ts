@@ -28,7 +28,8 @@ function gapOf(between: string): Word['gap'] {
 export function splitWords(respelled: string): Word[] {
   const words: Word[] = [];
   let after = 0;
-  for (const match of respelled.matchAll(WORD)) {
+  // `matchAll` would copy this large pattern on every call.
+  for (let match = WORD.exec(respelled); match; match = WORD.exec(respelled)) {
     const [text, digits, japanese] = match;
     words.push({
       text: SHORTENED.get(text) ?? text,
