@@ -6,7 +6,7 @@ import type { GeoloniaArea } from './japan/geolonia';
 import { whileLocked } from './lock';
 import { DATA_PACKAGES, packageJson, ROOT } from './packages';
 
-export interface Manifest {
+interface Manifest {
   /** A hash of the database, by which an app knows that its copy is out of date. */
   version: string;
   bytes: number;

@@ -35,7 +35,4 @@ export function addKeys(entry: Entry, form: Form, keys: string[]): void {
 
 export const ancestorsOf = ({ parent }: Entry): Entry[] => (parent ? [parent, ...ancestorsOf(parent)] : []);
 
-export const pointOrParents = ({ point, parent }: Entry): Point | undefined =>
-  point ?? (parent && pointOrParents(parent));
-
 export const isTokyoWard = ({ kind, ja = '' }: Entry): boolean => kind === 'municipality' && ja.endsWith('区');

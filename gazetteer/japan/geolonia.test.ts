@@ -6,7 +6,7 @@ import { afterEach, beforeEach, expect, test } from 'vitest';
 import { SAMPLE_FILES } from '../testing/towns';
 import { downloadGeolonia, readGeolonia } from './geolonia';
 
-const VILLAGE = 'api/ja/東京都/檜原村.json';
+const VILLAGE = 'api/ja/東京都/西多摩郡檜原村.json';
 let files, requested, folder, site;
 
 const server = createServer((request, response) => {
@@ -33,7 +33,7 @@ test('downloads every municipality, with progress', async () => {
   expect(progress).toEqual(['1/2', '2/2']);
   expect((await readGeolonia(folder)).map(({ name, towns }) => [name, towns.length])).toEqual([
     ['渋谷区', 4],
-    ['檜原村', 2],
+    ['西多摩郡檜原村', 2],
   ]);
 });
 

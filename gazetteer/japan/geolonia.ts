@@ -23,7 +23,7 @@ const Towns = v.array(
   }),
 );
 
-export type GeoloniaTown = v.InferOutput<typeof Towns>[number];
+type GeoloniaTown = v.InferOutput<typeof Towns>[number];
 export type GeoloniaArea = { prefecture: string; name: string; towns: GeoloniaTown[] };
 
 const pathOf = (prefecture: string, name: string): string[] => ['api', 'ja', prefecture, `${name}.json`];

@@ -2,7 +2,7 @@
 import type { Point } from '../../src/core/model';
 import { toKanjiNumber } from '../../src/core/places/gazetteer/numerals';
 import { isWithinKm } from '../../src/core/places/gazetteer/places';
-import { pointOrParents, type Entry } from '../entry';
+import { ancestorsOf, isLocated, type Entry } from '../entry';
 import { LOANWORDS } from './loanwords';
 import type { Dictionary, Piece } from './readings';
 
@@ -18,7 +18,7 @@ function spokenNames(places: Entry[]): Map<string, { sound: string; point?: Poin
     const forms = [{ kanji, sound }];
     const ending = /(?:チョウ|マチ|ムラ|ソン|シ|ク|ケン)$/;
     if (/.[町村市区県]$/.test(kanji)) forms.push({ kanji: kanji.slice(0, -1), sound: sound.replace(ending, '') });
-    return forms.map((form) => ({ ...form, point: pointOrParents(place) }));
+    return forms.map((form) => ({ ...form, point: [place, ...ancestorsOf(place)].find(isLocated)?.point }));
   });
   return Map.groupBy(spoken, ({ kanji }) => kanji.replace(/[ヶが]/g, 'ケ'));
 }

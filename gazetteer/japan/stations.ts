@@ -2,7 +2,7 @@ import { createRequire } from 'node:module';
 import type { Point } from '../../src/core/model';
 import { kmBetween } from '../../src/core/places/gazetteer/places';
 import { nameKey } from '../../src/core/places/gazetteer/words';
-import { addKeys, ancestorsOf, isLocated, newEntry, pointOrParents, type Entry, type LocatedEntry } from '../entry';
+import { addKeys, ancestorsOf, isLocated, newEntry, type Entry, type LocatedEntry } from '../entry';
 import { indexByPoint } from '../geometry';
 import type { Dictionary } from './readings';
 import { kanaKey, signName } from './romaji';
@@ -38,24 +38,25 @@ function readStops(): Stop[] {
   return [...stops.values()].flat();
 }
 
-/** A town with no point takes that of the station named after it, unless another town nearby has the name too. */
-function placeTownsByStops(towns: Entry[], stops: Stop[]): void {
+/** A town with no point takes that of the station named after it, if the station may lie in its municipality. */
+function placeTownsByStops(towns: Entry[], stops: Stop[], areasNear: (point: Point, km: number) => Entry[]): void {
   const byKey = Map.groupBy(towns, ({ ja = '' }) => nameKey(ja).replace(/(?<=..)町$/, ''));
   for (const { name, point } of stops) {
     const key = nameKey(name.replace(OPERATOR, '')).replace(/(?<=..)(?:町|\d+丁目)$/, '');
-    const distance = (town: Entry): number => kmBetween(pointOrParents(town) ?? point, point);
-    const [town, other] = byKey.get(key)?.filter((namesake) => distance(namesake) < 20) ?? [];
-    if (town && !other && distance(town) < 12) town.point ??= point;
+    const nearest = areasNear(point, 12).slice(0, 3);
+    const isNear = (town: Entry): boolean => nearest.some((area) => area === ancestorsOf(town).find(isLocated));
+    const [town, other] = byKey.get(key)?.filter(isNear) ?? [];
+    if (town && !other) town.point ??= point;
   }
 }
 
 export function readStations(areas: Entry[], towns: Entry[], dictionary: Dictionary): LocatedEntry[] {
   const stops = readStops();
-  placeTownsByStops(towns, stops);
+  const areasNear = indexByPoint(areas.filter(({ kind }) => kind !== 'prefecture').filter(isLocated));
+  placeTownsByStops(towns, stops, areasNear);
   const readingsOf = stationReader([...areas, ...towns], dictionary);
   const stopsNear = indexByPoint(stops);
   const townsNear = indexByPoint(towns.filter(isLocated));
-  const areasNear = indexByPoint(areas.filter(({ kind }) => kind !== 'prefecture').filter(isLocated));
 
   /** The nearest town tells the municipality. A municipality's own point is good only for the prefecture. */
   function areaAt(point: Point): Entry | undefined {

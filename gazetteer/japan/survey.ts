@@ -14,7 +14,7 @@ interface Surveyed {
   point: Point;
 }
 
-export type Survey = Map<string, Surveyed[]>;
+type Survey = Map<string, Surveyed[]>;
 
 /** With the side that Sapporo adds to some, as in 南郷通十八丁目南. */
 const CHOME = /(?<=.)([一二三四五六七八九十]+)(?:丁目[南北]?|丁)$/;

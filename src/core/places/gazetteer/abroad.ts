@@ -5,7 +5,7 @@ import type { Mention } from './mentions';
 import { pinAt } from './pins';
 import { kmBetween, postalAreas, type GazetteerFile, type Place, type PostalArea } from './places';
 import type { Answer } from './results';
-import { clauseAround, overlap, textOf } from './words';
+import { clauseAround, overlap, textOf, type Word } from './words';
 
 /** A region or country that reaches no further than this is no vaguer than a large city. */
 const COMPACT_KM = 35;
@@ -15,7 +15,19 @@ const WELL_KNOWN_REGION = 1_000_000;
 /** Two readings closer in score than this are a toss-up. */
 const CLEAR_LEAD = 0.2;
 
-/** A smaller place within the city, named on its own or else within a longer phrase that is not a street. */
+/** Whether a name within a longer phrase is a district's, and not a street's. */
+function readsAsDistrict(words: Word[], mention: Mention): boolean {
+  const { start, end, form } = mention;
+  const name = textOf(words, start, end);
+  if (words[start]?.script === 'japanese')
+    return name.length > 1 && /[区県县鎮镇]/.test(textOf(words, end - 1, end + 1));
+  if (/^[가-힣]/.test(name)) return true;
+  const clause = clauseAround(words, mention);
+  const numbered = words.slice(clause.start, clause.end).some(({ script }) => script === 'digits');
+  return form === 'full' && name.length > 4 && clause.start > 0 && !numbered;
+}
+
+/** A smaller place that the address names within the city. */
 function districtOf(city: CityReading, { words, mentions }: AddressAbroad): Place | undefined {
   const radiusKm = Math.min(NEARBY_KM, Math.max(10, Math.sqrt(city.place.fame) / 100));
   const inside = mentions.filter(
@@ -25,21 +37,13 @@ function districtOf(city: CityReading, { words, mentions }: AddressAbroad): Plac
       other.place.fame < city.place.fame &&
       kmBetween(other.place, city.place) < radiusKm,
   );
-  const isNamed = ({ start, end, form }: Mention): boolean => {
-    const clause = clauseAround(words, { start, end });
-    if (words[start]?.script === 'japanese')
-      return end - start > 1 && /[区県县鎮镇]/.test(textOf(words, end - 1, end + 1));
-    const numbered = words.slice(clause.start, clause.end).some(({ script }) => script === 'digits');
-    const korean = /^[가-힣]/.test(textOf(words, start, end));
-    return korean || (form === 'full' && !numbered && clause.start > 0 && textOf(words, start, end).length > 4);
-  };
-  return (
+  const isPairedWithCity = (other: Mention): boolean =>
+    holdsOnly(words, clauseAround(words, other), [other, city]) && words[other.end]?.script !== 'digits';
+  const district =
     inside.find((other) => fillsClause(words, other)) ??
-    inside.find(
-      (other) => holdsOnly(words, clauseAround(words, other), [other, city]) && words[other.end]?.script !== 'digits',
-    ) ??
-    inside.find(isNamed)
-  )?.place;
+    inside.find(isPairedWithCity) ??
+    inside.find((other) => readsAsDistrict(words, other));
+  return district?.place;
 }
 
 /** The area of the address's postcode, if the city, the state or the country bears it out. */
@@ -51,9 +55,8 @@ async function postalAreaOf(
   const postcode = postcodeIn(words);
   if (!postcode) return undefined;
   const areas = await postalAreas(file, postcode);
-  const standsAlone = words.some(
-    ({ text, gap }, at) => text === postcode && (gap === 'comma' || words[at + 1]?.gap === 'comma'),
-  );
+  // A house number follows its street, where a postcode begins a line.
+  const standsAlone = words.some(({ text, gap }) => text === postcode && gap === 'comma');
   return areas
     .filter(({ place }) => !country || place.within.includes(country.place.id))
     .map((area) => ({

@@ -6,7 +6,7 @@ import { kmBetween, type Place } from './places';
 import type { Kind } from './schema';
 import { covers, overlap, textOf, type Word } from './words';
 
-export interface JapaneseAddress {
+interface JapaneseAddress {
   words: Word[];
   /** The areas, stations and districts that it names. */
   surroundings: Clue[];
