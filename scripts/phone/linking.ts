@@ -10,15 +10,17 @@ const read = (path: string): string => readFileSync(path, 'utf8');
 const captures = (text: string, pattern: RegExp): string[] =>
   [...text.matchAll(pattern)].map((match) => match[1] ?? '');
 
-/** Every library with native code is linked into both apps. */
+/** Every library with native code is linked into both apps, and `npm run ios` installs their pods. */
 export function checkAutolinking(): void {
-  const { dependencies } = JSON.parse(runNode([REACT_NATIVE, 'config'])) as {
+  const { dependencies, project } = JSON.parse(runNode([REACT_NATIVE, 'config'])) as {
+    project: { ios: { automaticPodsInstallation?: boolean } };
     dependencies: Record<string, { platforms: { android: unknown; ios: unknown } } | undefined>;
   };
   const unlinked = Object.keys(manifest.devDependencies)
     .filter((name) => existsSync(`node_modules/${name}/android`) && globSync(`node_modules/${name}/*.podspec`).length)
     .filter((name) => !dependencies[name]?.platforms.android || !dependencies[name].platforms.ios);
   assert.deepEqual(unlinked, []);
+  assert(project.ios.automaticPodsInstallation, 'React Native would not install the pods.');
 }
 
 /** `- (NSString * _Nullable)shareFolder;` and its definition both become `(NSString*)shareFolder`. */
