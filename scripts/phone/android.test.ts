@@ -28,6 +28,17 @@ test('every resource that XML or Kotlin names exists', () => {
   expect(missing.map(([reference]) => reference)).toEqual([]);
 });
 
+test('every class that Kotlin imports from React Native or a library is in its source', () => {
+  const sources = globSync('node_modules/{react-native/ReactAndroid,react-native-screens/android}/src/main/java/**');
+  const generated = /\/(PackageList|ReactNativeApplicationEntryPoint)$/;
+  const code = globSync(`${MAIN}/**/*.kt`).map(read).join('\n');
+  const imported = [...code.matchAll(/^import (com\.(?:facebook\.react|swmansion)[a-z.]*\.[A-Z]\w+)/gm)]
+    .map(([, name]) => name!.replaceAll('.', '/'))
+    .filter((path) => !generated.test(path));
+  expect(imported).toContain('com/facebook/react/ReactActivity');
+  expect(imported.filter((path) => !sources.some((file) => file.includes(`${path}.`)))).toEqual([]);
+});
+
 test('the id, the classes and the component name agree', () => {
   expect(gradle).toContain('namespace "app.savedplaces"');
   expect(gradle).toContain('applicationId "app.savedplaces"');

@@ -1,9 +1,9 @@
 // `npm run test:phone`: everything that checks the phone builds with no SDK. Name checks to run only those.
 import { mkdirSync, rmSync } from 'node:fs';
 import { checkBundle } from './bundle';
-import { checkKotlinStyle } from './ktlint';
 import { checkAutolinking, checkCodegen } from './linking';
 import { runNode } from './programs';
+import { checkGradleSyntax, checkKotlinStyle, checkSwiftAndRubySyntax } from './syntax';
 
 const OUTPUT = '.cache/phone';
 
@@ -12,6 +12,8 @@ const checks: Record<string, () => unknown> = {
   autolinking: checkAutolinking,
   codegen: () => checkCodegen(OUTPUT),
   ktlint: checkKotlinStyle,
+  gradle: checkGradleSyntax,
+  swift: checkSwiftAndRubySyntax,
   android: () => checkBundle('android', OUTPUT),
   ios: () => checkBundle('ios', OUTPUT),
 };
