@@ -43,6 +43,8 @@ export async function openPhoneGazetteer(): Promise<SqlConnection> {
   const name = `${PREFIX}${version}.sqlite`;
   if (!(await exists(`${pathOf('local')}/${name}`))) await install(name);
   const gazetteer = openPhoneDatabase('local', name);
+  // Up to Android 12, SQLite finds no temporary folder, and a large sort would fail as a disk error.
+  await gazetteer.execute('PRAGMA temp_store = MEMORY');
   await gazetteer.execute('PRAGMA query_only = ON');
   return gazetteer;
 }

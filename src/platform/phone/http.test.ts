@@ -15,6 +15,11 @@ test('an http: link is tried as https:, with no cookies, and gives raw bytes and
   expect(device.requests).toMatchObject([{ method: 'GET', withCredentials: false, headers: { accept: 'text/html' } }]);
 });
 
+test("the caller's headers reach the native request", async () => {
+  await phoneHttp.get(url, { ...limits, headers: { 'Accept-Language': 'ja,en;q=0.8', 'User-Agent': 'Bot/1.0' } });
+  expect(device.requests[0]?.headers).toEqual({ 'accept-language': 'ja,en;q=0.8', 'user-agent': 'Bot/1.0' });
+});
+
 test('any status is a response, even with no body', async () => {
   device.web[url] = { status: 404 };
   expect(await phoneHttp.get(url, limits)).toEqual({ status: 404, url, contentType: '', bytes: new Uint8Array() });
@@ -25,8 +30,9 @@ test.each([
   ['announces more than the cap', { headers: { ...pdf, 'Content-Length': '101' }, body: 'x' }, true],
   ['passes the cap once decompressed', { headers: pdf, body: 'x'.repeat(101), sentBytes: 12 }, undefined],
 ])('a body that %s is too large', async (_, reply, aborted) => {
-  device.web[url] = reply;
-  expect(await phoneHttp.get(url, limits)).toEqual({ failure: 'too-large', url, contentType: 'application/pdf' });
+  const landed = { url: `${url}.pdf`, contentType: 'application/pdf' };
+  device.web[url] = { ...reply, url: landed.url };
+  expect(await phoneHttp.get(url, limits)).toEqual({ failure: 'too-large', ...landed });
   expect(device.requests[0]?.aborted).toBe(aborted);
 });
 

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { randomUUID } from 'node:crypto';
 import { readdirSync, writeFileSync } from 'node:fs';
+import { Platform, type PlatformIOSStatic } from 'react-native';
 import { phoneShares } from './shares';
 import { folders, leaveShare, setAppState } from './testing/device';
 
@@ -35,4 +36,30 @@ test('the app looks for shares whenever it becomes active', () => {
   stop();
   setAppState('active');
   expect(look).toHaveBeenCalledTimes(2);
+});
+
+test('an iPad notices, once, a share from the app beside it', async () => {
+  const isPad = jest.spyOn(Platform as PlatformIOSStatic, 'isPad', 'get').mockReturnValue(true);
+  jest.useFakeTimers();
+  const look = jest.fn();
+  const stop = phoneShares.subscribe(look);
+  async function waitSomeSeconds() {
+    for (let second = 0; second < 20; second++) {
+      jest.advanceTimersByTime(1000);
+      // The files are real, so their reading needs real time.
+      await phoneShares.list();
+    }
+  }
+  try {
+    await waitSomeSeconds();
+    expect(look).not.toHaveBeenCalled();
+    leaveShare('https://a.example/');
+    await waitSomeSeconds();
+    expect(look).toHaveBeenCalledTimes(1);
+    stop();
+    expect(jest.getTimerCount()).toBe(0);
+  } finally {
+    jest.useRealTimers();
+    isPad.mockRestore();
+  }
 });

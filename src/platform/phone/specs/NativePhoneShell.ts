@@ -4,7 +4,7 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 export interface Spec extends TurboModule {
   /** Where the share activity or extension leaves its files. Null in an iOS build signed without the App Group. */
   shareFolder(): string | null;
-  /** Shows the app that was in front before this one. iOS does not allow it, and does nothing. */
+  /** Shows the app that was in front before this one. Does nothing in split screen, or on iOS, which forbids it. */
   returnToSource(): void;
   /** As the builder set it, or ''. */
   backendUrl(): string;
