@@ -1,6 +1,49 @@
-import type { ReactElement } from 'react';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PinFilter } from '../../core/commands/places';
+import { useT } from '../../i18n';
+import { useRead } from '../../queries/read';
+import { Chip } from '../../ui/Chip';
+import { space } from '../../ui/theme';
+import { useNavigator } from '../routes';
+import { useGenres } from '../shared/genres';
 import { Screen } from '../shared/Screen';
+import { MapFilters } from './MapFilters';
+import { SavedPinsMap } from './SavedPinsMap';
+
+const styles = StyleSheet.create({ action: { flexShrink: 1, paddingRight: space.sm } });
+
+function NeedsPinChip(): ReactElement | null {
+  const t = useT();
+  const navigation = useNavigator();
+  const count = useRead('countNeedingPins');
+  if (!count) return null;
+  return (
+    <View style={styles.action}>
+      <Chip
+        icon={MapPinPlus}
+        label={t('map.needsPin.count', { count })}
+        onPress={() => navigation.navigate('NeedsPin')}
+      />
+    </View>
+  );
+}
 
 export function MapScreen(): ReactElement {
-  return <Screen kind="tab" title="Map" />;
+  const t = useT();
+  const genres = useGenres();
+  const tags = useRead('listTags');
+  const [filter, setFilter] = useState<PinFilter>({});
+
+  // A genre or a tag can be deleted while it is chosen here.
+  if (filter.genreId && !genres.has(filter.genreId)) setFilter({ ...filter, genreId: undefined });
+  if (filter.tagId && !tags?.some(({ id }) => id === filter.tagId)) setFilter({ ...filter, tagId: undefined });
+
+  return (
+    <Screen kind="tab" title={t('common.tabs.Map')} scrolls={false} actions={<NeedsPinChip />}>
+      <MapFilters filter={filter} onChange={setFilter} />
+      <SavedPinsMap filter={filter} onClearFilter={() => setFilter({})} />
+    </Screen>
+  );
 }

@@ -1,3 +1,85 @@
+import Copy from 'lucide-react-native/icons/copy';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Navigation from 'lucide-react-native/icons/navigation';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ItemDetail } from '../../core/commands/items/browse';
+import type { Pin } from '../../core/model';
+import { useT } from '../../i18n';
+import { Chip, ChipWrap } from '../../ui/Chip';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space, themed } from '../../ui/theme';
+import { useDirections } from '../plans/directions';
+import { useNavigator } from '../routes';
+import { useCopy } from '../shared/outside';
+import { usePlaceMarker, ZOOM_FOR } from './markers';
+import { PinFacts } from './PinFacts';
+import { PlacesMap } from './PlacesMap';
 
-export const PinSection: (props: { item: ItemDetail }) => null = () => null;
+const useStyles = themed((colours) => ({
+  card: {
+    borderRadius: radius.md,
+    borderWidth: 1,
+    borderColor: colours.hairline,
+    backgroundColor: colours.surface,
+    overflow: 'hidden',
+  },
+  map: { minHeight: 168 },
+  facts: { padding: space.md, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.hairline },
+}));
+
+function PinCard({ item, pin }: { item: ItemDetail; pin: Pin }): ReactElement {
+  const styles = useStyles();
+  const marker = usePlaceMarker()(item, pin);
+  return (
+    <View style={styles.card}>
+      <PlacesMap
+        interactive={false}
+        markers={[marker]}
+        fit={[pin]}
+        maxZoom={ZOOM_FOR[pin.precision] - 1}
+        style={styles.map}
+      />
+      <View style={styles.facts}>
+        <PinFacts pin={pin} />
+      </View>
+    </View>
+  );
+}
+
+/** Detail's part about where the place is. */
+export function PinSection({ item }: { item: ItemDetail }): ReactElement {
+  const t = useT();
+  const copy = useCopy();
+  const directions = useDirections();
+  const navigation = useNavigator();
+  const { id, pin, address, needsGeocoding } = item;
+  const notFound = !pin && address !== null && !needsGeocoding && item.pinOrigin !== 'user';
+
+  return (
+    <Stack gap="xs">
+      {pin && <PinCard item={item} pin={pin} />}
+      {notFound && <Notice icon={MapPinOff} title={t('map.notFound.title')} text={t('map.notFound.text')} />}
+      {!pin && needsGeocoding && (
+        <Text variant="caption" tone="muted" role="status">
+          {t('map.lookingUp')}
+        </Text>
+      )}
+      <ChipWrap>
+        {pin || address ? (
+          <Chip icon={Navigation} label={t('map.directions')} onPress={() => directions(item)} />
+        ) : null}
+        <Chip
+          icon={pin ? MapPinPen : MapPinPlus}
+          label={t(pin ? 'map.adjust.title' : 'map.adjust.add')}
+          onPress={() => navigation.navigate('AdjustPin', { id })}
+        />
+        {address ? <Chip icon={Copy} label={t('map.copyAddress')} onPress={() => copy(address)} /> : null}
+      </ChipWrap>
+    </Stack>
+  );
+}

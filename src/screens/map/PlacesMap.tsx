@@ -11,8 +11,8 @@ import { space, themed } from '../../ui/theme';
 
 const MapCanvas = lazy(async () => ({ default: (await import('../../ui/map/MapCanvas')).MapCanvas }));
 
-type FromTheApp = 'label' | 'streetStyleUrl' | 'online' | 'names';
-type Optional = 'interactive' | 'onView' | 'onUnavailable';
+type FromTheApp = 'label' | 'streetStyleUrl' | 'online' | 'names' | 'onUnavailable';
+type Optional = 'interactive' | 'onView';
 
 interface Props extends Omit<MapProps, FromTheApp | Optional>, Partial<Pick<MapProps, Optional>> {
   /** It has no size of its own. */
@@ -25,7 +25,7 @@ const useStyles = themed((colours) => ({
 }));
 
 /** A map, which is loaded when first shown. Where there can be none, it says why. */
-export function PlacesMap({ style, interactive = true, onView, onUnavailable, ...map }: Props): ReactElement {
+export function PlacesMap({ style, interactive = true, onView, ...map }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const { hasMap, mapStyleUrl } = useApp().config;
@@ -46,10 +46,7 @@ export function PlacesMap({ style, interactive = true, onView, onUnavailable, ..
               if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
               onView?.(next);
             }}
-            onUnavailable={() => {
-              setCanDraw(false);
-              onUnavailable?.();
-            }}
+            onUnavailable={() => setCanDraw(false)}
           />
         </Suspense>
       ) : (

@@ -2,7 +2,8 @@ import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { cameraFor, type Size } from './camera';
 import type { Camera, MapProps } from './props';
 
-export const GLIDE_MS = 450;
+const GLIDE_MS = 450;
+const STEP_MS = 250;
 
 /** Where a map with nothing to show starts. */
 const JAPAN: Camera = { centre: { lat: 36.5, lng: 137.5 }, zoom: 3.6 };
@@ -22,6 +23,7 @@ export function useSteering(
       const camera = size && cameraFor(points, { size, padding, ...zooms }, furthest);
       if (camera) move(camera, GLIDE_MS);
     },
+    moveTo: (camera) => move(camera, STEP_MS),
   }));
 
   const fitted = useRef<string>(undefined);

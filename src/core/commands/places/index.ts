@@ -1,1 +1,5 @@
+export * from './find';
+export * from './map';
 export * from './names';
+export * from './needs-pin';
+export * from './to-visit';

@@ -1,0 +1,96 @@
+import { distanceKm } from '../distance';
+import type { Bounds, Point } from '../model';
+import { CELL, placeOn, type Grid } from './grid';
+import type { Tally } from './pins';
+
+/** The pins that share one marker. */
+export interface Cluster extends Point {
+  /** The same while the map is dragged. */
+  key: string;
+  count: number;
+  /** The largest first. */
+  genres: { genreId: string | null; count: number }[];
+  bounds: Bounds;
+  /** One of its items. */
+  itemId: string;
+  /** Its pins are on one point, or so nearly that no zoom would part them. */
+  stacked: boolean;
+  /** A name written under it would touch no other marker. */
+  hasRoom: boolean;
+}
+
+interface Heap extends Point {
+  cell: number;
+  x: number;
+  y: number;
+  count: number;
+  tallies: Tally[];
+}
+
+const STACK_KM = 0.03;
+/** In points, about a marker's own point. */
+const NAME_ROOM = { aside: 96, above: 24, below: 62 };
+
+/** How near, in points, a marker draws others in. A crowded one reaches further, which keeps a dense map calm. */
+const reachOf = (count: number): number => Math.min(80, 44 + 16 * Math.log10(count));
+
+const total = (tallies: readonly Tally[]): number => tallies.reduce((sum, { count }) => sum + count, 0);
+
+function heapsOf(tallies: readonly Tally[], across: number): Heap[] {
+  const cells = new Map<number, Tally[]>();
+  for (const tally of tallies) cells.set(tally.cell, [...(cells.get(tally.cell) ?? []), tally]);
+  return [...cells].map(([cell, own]) => {
+    const count = total(own);
+    const mean = (middle: (tally: Tally) => number): number =>
+      own.reduce((sum, tally) => sum + middle(tally) * (tally.count / count), 0);
+    const point = { lat: mean((t) => (t.south + t.north) / 2), lng: mean((t) => (t.west + t.east) / 2) };
+    const { x, y } = placeOn(across, point);
+    return { cell, lat: point.lat, lng: point.lng, x: x * CELL, y: y * CELL, count, tallies: own };
+  });
+}
+
+/** The fullest cells take in their neighbours and stay where they are, so no two markers overlap. */
+function gather(heaps: Heap[]): Heap[] {
+  const kept: (Heap & { reach: number })[] = [];
+  for (const heap of heaps.sort((a, b) => b.count - a.count || a.cell - b.cell)) {
+    const host = kept.find(({ x, y, reach }) => (x - heap.x) ** 2 + (y - heap.y) ** 2 < reach ** 2);
+    if (host) host.tallies.push(...heap.tallies);
+    else kept.push({ ...heap, reach: reachOf(heap.count) });
+  }
+  return kept;
+}
+
+function genresOf(tallies: readonly Tally[]): Cluster['genres'] {
+  const counts = new Map<string | null, number>();
+  for (const { genreId, count } of tallies) counts.set(genreId, (counts.get(genreId) ?? 0) + count);
+  return [...counts].map(([genreId, count]) => ({ genreId, count })).sort((a, b) => b.count - a.count);
+}
+
+const crowds = (heap: Heap, other: Heap): boolean =>
+  other !== heap &&
+  Math.abs(other.x - heap.x) < NAME_ROOM.aside &&
+  other.y - heap.y < NAME_ROOM.above &&
+  heap.y - other.y < NAME_ROOM.below;
+
+/** Every tallied pin is in exactly one cluster. They come from north to south, as a screen is read. */
+export function clustersOf(tallies: readonly Tally[], { across }: Grid): Cluster[] {
+  const heaps = gather(heapsOf(tallies, across)).sort((a, b) => b.y - a.y);
+  return heaps.map((heap) => {
+    const { lat, lng, tallies: own } = heap;
+    const edge = (pick: typeof Math.min, side: keyof Bounds): number => pick(...own.map((tally) => tally[side]));
+    const [south, west] = [edge(Math.min, 'south'), edge(Math.min, 'west')];
+    const [north, east] = [edge(Math.max, 'north'), edge(Math.max, 'east')];
+    const count = total(own);
+    return {
+      key: `${across}:${heap.cell}`,
+      lat,
+      lng,
+      count,
+      genres: genresOf(own),
+      bounds: { south, west, north, east },
+      itemId: (own[0] as Tally).itemId,
+      stacked: count > 1 && distanceKm({ lat: south, lng: west }, { lat: north, lng: east }) < STACK_KM,
+      hasRoom: count === 1 && !heaps.some((other) => crowds(heap, other)),
+    };
+  });
+}

@@ -1,0 +1,123 @@
+import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Card } from '../../core/library/cards';
+import type { Pin, Point, Precision } from '../../core/model';
+import { useT } from '../../i18n';
+import { useRead } from '../../queries/read';
+import { boxOf, MarkerShape } from '../../ui/map/MarkerShape';
+import type { MapView, Padding } from '../../ui/map/props';
+import { Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { FLOATING, radius, space, themed } from '../../ui/theme';
+import { LocationNotice } from './LocationNotice';
+import { LocateButton, ZoomButtons } from './MapButtons';
+import { usePlaceMarker, ZOOM_FOR } from './markers';
+import { PinFacts } from './PinFacts';
+import { PlaceSearch } from './PlaceSearch';
+import { PlacesMap } from './PlacesMap';
+import { usePosition } from './position';
+
+interface Props {
+  place: Pick<Card, 'id' | 'title' | 'shopName' | 'genreId'>;
+  pin: Pin | null;
+  onChange(pin: Pin): void;
+}
+
+/** Where the app has sent the map. Null once the user has moved it, when the pin follows its middle. */
+type Aim = { at: Point | undefined; zoom: number } | null;
+
+const CENTRED: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
+const NO_MARKERS = [] as const;
+
+/** A position is only as exact as the device says, in metres. */
+const precisionWithin = (metres: number): Precision => (metres <= 100 ? 'exact' : metres <= 2000 ? 'town' : 'city');
+
+const useStyles = themed((colours) => ({
+  map: { borderTopWidth: 1, borderColor: colours.hairline },
+  middle: { position: 'absolute', top: '50%', left: '50%' },
+  over: { flex: 1, justifyContent: 'space-between', padding: space.md, paddingBottom: space.xxl, overflow: 'hidden' },
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  facts: {
+    alignSelf: 'center',
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderRadius: radius.md,
+    backgroundColor: colours.surface,
+    boxShadow: FLOATING,
+  },
+}));
+
+/** Chooses a pin: by moving the map under it, by a press, by search, by a pasted link, or from where the user is. */
+export function PinPicker({ place, pin, onChange }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const locator = usePosition();
+  const placeMarker = usePlaceMarker();
+  // A place with no pin is most likely near the last one that got one.
+  const newest = useRead('listPinned', {}, null, null, 1)?.cards[0]?.pin ?? undefined;
+  const [aim, setAim] = useState<Aim>({ at: pin ?? undefined, zoom: ZOOM_FOR[pin?.precision ?? 'city'] });
+  const [hasMap, setHasMap] = useState(false);
+  const view = useRef<MapView>(undefined);
+  const target = aim && (aim.at ?? newest);
+
+  function choose(chosen: Pin, zoom = ZOOM_FOR[chosen.precision]): void {
+    setAim({ at: chosen, zoom });
+    onChange(chosen);
+  }
+
+  function follow(next: MapView): void {
+    view.current = next;
+    setHasMap(true);
+    // With no pin yet, moving the map is only looking for the place.
+    if (!aim && pin) onChange({ ...next.centre, precision: 'exact' });
+  }
+
+  function zoom(steps: number): void {
+    if (view.current) setAim({ at: pin ?? view.current.centre, zoom: view.current.zoom + steps });
+  }
+
+  async function goToUser(): Promise<void> {
+    const here = await locator.ask('precise');
+    if (here) choose({ lat: here.lat, lng: here.lng, precision: precisionWithin(here.accuracy) });
+  }
+
+  const look = pin && { ...placeMarker(place, pin), selected: true };
+  const box = look && boxOf(look);
+  return (
+    <PlaceSearch near={pin ?? locator.position ?? newest} onChoose={choose}>
+      <PlacesMap
+        style={[StyleSheet.absoluteFill, styles.map]}
+        markers={NO_MARKERS}
+        position={locator.position}
+        fit={target ? [target] : undefined}
+        maxZoom={aim?.zoom}
+        padding={CENTRED}
+        onView={follow}
+        onGesture={() => setAim(null)}
+        onPress={(point) => choose({ ...point, precision: 'exact' }, view.current?.zoom)}
+      />
+      {hasMap && look && box && (
+        <View pointerEvents="none" style={[styles.middle, { marginTop: -box.anchor, marginLeft: -box.width / 2 }]}>
+          <MarkerShape look={look} />
+        </View>
+      )}
+      <View pointerEvents="box-none" style={styles.over}>
+        <View pointerEvents="box-none" style={styles.top}>
+          <Stack fill pointerEvents="box-none">
+            <LocationNotice locator={locator} />
+          </Stack>
+          <Stack gap="sm" pointerEvents="box-none">
+            <LocateButton label={t('map.adjust.here')} busy={locator.busy} onPress={goToUser} />
+            {hasMap && <ZoomButtons onZoom={zoom} />}
+          </Stack>
+        </View>
+        {(pin || hasMap) && (
+          <View pointerEvents="none" role="status" style={styles.facts}>
+            {pin && <PinFacts pin={pin} />}
+            {hasMap && <Text variant="caption">{t(pin ? 'map.adjust.move' : 'map.adjust.press')}</Text>}
+          </View>
+        )}
+      </View>
+    </PlaceSearch>
+  );
+}

@@ -1,0 +1,70 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PlaceList } from '../../core/commands/places/lists';
+import type { Card } from '../../core/library/cards';
+import { hostOf } from '../../core/links/url';
+import type { Point } from '../../core/model';
+import { placeName } from '../../core/plans/place';
+import { COLUMN, space } from '../../ui/theme';
+import { useNavigator } from '../routes';
+import { useGenres } from '../shared/genres';
+import { ItemRow } from '../shared/ItemRow';
+import { useDistanceText } from './position';
+
+/** How many places a list reads at first. */
+export const FIRST_ROWS = 40;
+
+interface Props {
+  list: PlaceList;
+  position: Point | undefined;
+  /** The end is near, and this many cards are wanted. */
+  onLimit(limit: number): void;
+  header?: ReactElement;
+  trailing?(card: Card): ReactNode;
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.lg },
+  content: { paddingBottom: space.lg },
+});
+
+const keyOf = (card: Card): string => card.id;
+/** When the order changes, the top of the list is to be seen. */
+const KEEP_POSITION = { disabled: true };
+
+/** Places with their distances. Each leads to its Detail. */
+export function PlaceRows({ list: { cards, count }, position, onLimit, header, trailing }: Props): ReactElement {
+  const navigation = useNavigator();
+  const genres = useGenres();
+  const distanceTo = useDistanceText(position);
+  const detailOf = (card: Card): string =>
+    [distanceTo(card.pin), genres.get(card.genreId)?.label, card.address ?? hostOf(card.url)]
+      .filter(Boolean)
+      .join(' · ');
+
+  return (
+    <FlashList
+      data={cards}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View style={styles.column}>
+          <ItemRow
+            testID="place"
+            card={item}
+            title={placeName(item)}
+            detail={detailOf(item)}
+            onPress={() => navigation.navigate('Item', { id: item.id })}
+            trailing={trailing?.(item)}
+          />
+        </View>
+      )}
+      onEndReached={() => cards.length < count && onLimit(cards.length * 2)}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={KEEP_POSITION}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.column}
+      contentContainerStyle={styles.content}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Card } from '../../core/library/cards';
+import { mapLinkTo } from '../../core/links/map/write';
+import { placeName } from '../../core/plans/place';
+import { useT } from '../../i18n';
+import { Chip } from '../../ui/Chip';
+import { COLUMN, space } from '../../ui/theme';
+import { ItemRow } from '../shared/ItemRow';
+import { useOpenLink } from '../shared/outside';
+
+const styles = StyleSheet.create({
+  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.lg },
+});
+
+/** The place whose pin is being chosen, with a way to look it up in the map app and bring back its link. */
+export function PlaceToPin({ card, onPress }: { card: Card; onPress?(): void }): ReactElement {
+  const t = useT();
+  const openLink = useOpenLink();
+  const address = card.address ?? undefined;
+  const lookUp = (): void =>
+    openLink(mapLinkTo({ name: card.shopName ?? (address ? undefined : card.title), address }));
+  return (
+    <View style={styles.column}>
+      <ItemRow
+        card={card}
+        title={placeName(card)}
+        detail={address}
+        onPress={onPress}
+        trailing={
+          <Chip icon={ExternalLink} label={t('map.lookUp')} fullLabel={t('map.lookUpInFull')} onPress={lookUp} />
+        }
+      />
+    </View>
+  );
+}

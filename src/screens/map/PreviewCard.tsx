@@ -1,0 +1,89 @@
+import { useIsFocused } from '@react-navigation/native';
+import Navigation from 'lucide-react-native/icons/navigation';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Card } from '../../core/library/cards';
+import { hostOf } from '../../core/links/url';
+import type { Point } from '../../core/model';
+import { placeName } from '../../core/plans/place';
+import { useT } from '../../i18n';
+import { onBackButton } from '../../ui/device/page';
+import { IconButton } from '../../ui/IconButton';
+import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { FLOATING, radius, space, themed } from '../../ui/theme';
+import { Touchable } from '../../ui/Touchable';
+import { useDirections } from '../plans/directions';
+import { useNavigator } from '../routes';
+import { CardPhoto } from '../shared/CardPhoto';
+import { GenreBadge, useGenres } from '../shared/genres';
+import { useDistanceText } from './position';
+
+interface Props {
+  card: Card;
+  position: Point | undefined;
+  onClose(): void;
+}
+
+const useStyles = themed((colours) => ({
+  card: { flexDirection: 'row', borderRadius: radius.lg, backgroundColor: colours.surface, boxShadow: FLOATING },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: 0 },
+  photo: { width: '36%', maxWidth: 112, minHeight: 104, alignSelf: 'stretch' },
+  name: { fontSize: 18, lineHeight: 23 },
+  facts: { flexShrink: 1 },
+  buttons: { justifyContent: 'space-between', padding: space.sm, paddingLeft: space.xs },
+  directions: { backgroundColor: colours.accentSoft },
+}));
+
+/** The place whose pin was pressed. It leads to its Detail. */
+export function PreviewCard({ card, position, onClose }: Props): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const navigation = useNavigator();
+  const directions = useDirections();
+  const genre = useGenres().get(card.genreId);
+  const distance = useDistanceText(position)(card.pin);
+  const facts = [distance, genre?.label, card.toVisit && t('common.card.toVisit')].filter(Boolean).join(' · ');
+  const focused = useIsFocused();
+  useEffect(() => (focused ? onBackButton(onClose) : undefined), [focused, onClose]);
+
+  return (
+    <View testID="preview" aria-live="polite" style={styles.card}>
+      <Touchable onPress={() => navigation.navigate('Item', { id: card.id })} style={styles.main}>
+        <CardPhoto card={card} style={styles.photo} />
+        <Stack gap="xs" fill>
+          <Text variant="title" numberOfLines={2} style={styles.name}>
+            {placeName(card)}
+          </Text>
+          {facts ? (
+            <Inline gap="xs">
+              {genre && <GenreBadge genre={genre} size={18} />}
+              <Text variant="caption" numberOfLines={2} style={styles.facts}>
+                {facts}
+              </Text>
+            </Inline>
+          ) : null}
+          <Text variant="caption" tone="muted" numberOfLines={2}>
+            {card.address ?? hostOf(card.url)}
+          </Text>
+          {card.pin && card.pin.precision !== 'exact' && (
+            <Text variant="caption" tone="accent">
+              {t('map.approximate')}
+            </Text>
+          )}
+        </Stack>
+      </Touchable>
+      <View style={styles.buttons}>
+        <IconButton icon={X} tone="muted" label={t('common.close')} onPress={onClose} />
+        <IconButton
+          icon={Navigation}
+          tone="accent"
+          label={t('map.directions')}
+          onPress={() => directions(card)}
+          style={styles.directions}
+        />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,148 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useDeferredValue, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PinFilter } from '../../core/commands/places';
+import type { Bounds, Point } from '../../core/model';
+import { useT } from '../../i18n';
+import { useOnline } from '../../queries/app';
+import { useRead, useSteadyRead } from '../../queries/read';
+import type { MapHandle, MapView, Padding, Zooms } from '../../ui/map/props';
+import { Notice } from '../../ui/Notice';
+import { Stack } from '../../ui/Stack';
+import { space, themed } from '../../ui/theme';
+import { InViewBar } from './InViewBar';
+import { LocationNotice } from './LocationNotice';
+import { LocateButton, ZoomButtons } from './MapButtons';
+import { markerIdOf, useClusterMarkers } from './markers';
+import { useShowNearby } from './near-me';
+import { NoMatch, NoPins } from './NoPins';
+import { PlacesMap } from './PlacesMap';
+import { PlacesSheet } from './PlacesSheet';
+import { usePosition } from './position';
+import { PreviewCard } from './PreviewCard';
+
+/** Clear of the buttons at the side and the bar at the foot. */
+const PADDING: Padding = { top: 72, right: 64, bottom: 116, left: 56 };
+/** A cluster that is still whole this close opens as a list. */
+const CLOSEST = 17.5;
+/** The preview card covers about this share of the map, from its foot. */
+const UNDER_CARD = 0.28;
+
+const useStyles = themed((colours) => ({
+  area: { flex: 1, marginTop: space.xs, borderTopWidth: 1, borderColor: colours.hairline },
+  // The foot stays clear of the map's own credits.
+  over: { flex: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md, paddingBottom: space.xxl },
+  top: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'flex-start', gap: space.sm },
+  notices: { maxWidth: 440 },
+  foot: { flexShrink: 1, width: '100%', maxWidth: 440, alignSelf: 'center' },
+}));
+
+/** The Map tab's map, and what floats over it. */
+export function SavedPinsMap({ filter, onClearFilter }: { filter: PinFilter; onClearFilter(): void }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const online = useOnline();
+  const locator = usePosition();
+  const { position } = locator;
+  const map = useRef<MapHandle>(null);
+  const [view, setView] = useState<MapView | null>(null);
+  // Until the user goes somewhere, the map keeps every pin in view.
+  const [roaming, setRoaming] = useState(false);
+  const [selectedId, select] = useState<string | null>(null);
+  const [listed, setListed] = useState<{ bounds: Bounds | null }>();
+
+  const extent = useSteadyRead('readPinExtent', filter);
+  // New markers are drawn in the background, so that they never hold up a drag or a press.
+  const shown = useDeferredValue(useSteadyRead('readMapView', filter, view));
+  const markers = useClusterMarkers(shown?.clusters, selectedId);
+  const stored = useRead('listCardsById', selectedId ? [selectedId] : []);
+  const selected = stored ? stored[0] : shown?.clusters.find(({ card }) => card?.id === selectedId)?.card;
+
+  function show(points: Point[], zooms?: Zooms): void {
+    setRoaming(true);
+    map.current?.show(points, zooms);
+  }
+  const showNearby = useShowNearby(filter, show);
+
+  async function nearMe(): Promise<void> {
+    select(null);
+    const here = await locator.ask();
+    if (here) await showNearby(here);
+    else setRoaming(false);
+  }
+
+  function zoom(steps: number): void {
+    setRoaming(true);
+    if (view) map.current?.moveTo({ centre: view.centre, zoom: view.zoom + steps });
+  }
+
+  function pressMarker(id: string): void {
+    const cluster = shown?.clusters.find((other) => markerIdOf(other) === id);
+    if (!cluster || !view) return;
+    const { south, west, north, east } = cluster.bounds;
+    select(cluster.card?.id ?? null);
+    if (cluster.card) {
+      const height = (cluster.lat - view.bounds.south) / (view.bounds.north - view.bounds.south);
+      if (height < UNDER_CARD) show([cluster], { maxZoom: view.zoom });
+    } else if (cluster.stacked || view.zoom >= CLOSEST) {
+      setListed({ bounds: cluster.bounds });
+    } else {
+      const corners = [
+        { lat: south, lng: west },
+        { lat: north, lng: east },
+      ];
+      show(corners, { minZoom: view.zoom + 1, maxZoom: CLOSEST + 0.5 });
+    }
+  }
+
+  function foot(): ReactElement | null {
+    if (selected?.pin) return <PreviewCard card={selected} position={position} onClose={() => select(null)} />;
+    if (extent?.length === 0)
+      return Object.values(filter).some(Boolean) ? <NoMatch onClear={onClearFilter} /> : <NoPins />;
+    if (!extent || !shown) return null;
+    const bounds = view?.bounds ?? null;
+    return (
+      <InViewBar
+        {...{ filter, bounds, count: shown.count }}
+        onList={() => setListed({ bounds })}
+        onShowAll={() => setRoaming(false)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.area}>
+      {extent && (
+        <PlacesMap
+          ref={map}
+          style={StyleSheet.absoluteFill}
+          {...{ markers, position }}
+          fit={roaming ? undefined : extent}
+          padding={PADDING}
+          onView={setView}
+          onGesture={() => setRoaming(true)}
+          onMarkerPress={pressMarker}
+          onPress={() => select(null)}
+        />
+      )}
+      <View pointerEvents="box-none" style={styles.over}>
+        <View pointerEvents="box-none" style={styles.top}>
+          <Stack gap="sm" fill pointerEvents="box-none" style={styles.notices}>
+            {!online && <Notice icon={WifiOff} title={t('map.offline.title')} text={t('map.offline.text')} />}
+            <LocationNotice locator={locator} />
+          </Stack>
+          {view && (
+            <Stack gap="sm" pointerEvents="box-none">
+              <LocateButton label={t('map.nearMe')} busy={locator.busy} onPress={nearMe} />
+              <ZoomButtons onZoom={zoom} />
+            </Stack>
+          )}
+        </View>
+        <View pointerEvents="box-none" style={styles.foot}>
+          {foot()}
+        </View>
+      </View>
+      {listed && <PlacesSheet {...{ filter, position, ...listed }} onClose={() => setListed(undefined)} />}
+    </View>
+  );
+}
