@@ -1,1 +1,4 @@
-export {};
+export * from './browse';
+export * from './nearby';
+export * from './plans';
+export { addStops, removeStop, reorderStops, setStopVisited } from './stops';

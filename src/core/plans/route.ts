@@ -1,0 +1,60 @@
+import { distanceKm } from '../distance';
+import type { Pin } from '../model';
+import type { Place } from './place';
+import { shortestOrder } from './shortest-order';
+
+/** Less than this is shown as 0.0 km. */
+export const LEAST_KM = 0.05;
+
+export interface Distance {
+  km: number;
+  /** Measured from a pin that stands for too wide an area to trust the figure. */
+  rough: boolean;
+}
+
+type Located = Pick<Place, 'pin'>;
+
+export function legBetween(from: Pin, to: Pin): Distance {
+  const km = distanceKm(from, to);
+  // Two shops that were both pinned at the centre of their town are not next door.
+  const isRough = ({ precision }: Pin): boolean =>
+    precision === 'city' || precision === 'region' || (precision !== 'exact' && km < LEAST_KM);
+  return { km, rough: isRough(from) || isRough(to) };
+}
+
+/** For each stop, the distance on to the next that has a pin. Null for the last, and for a stop with no pin. */
+export const legsOf = (stops: readonly Located[]): (Distance | null)[] =>
+  stops.map(({ pin }, i) => {
+    const next = stops.find((stop, j) => j > i && stop.pin)?.pin;
+    return pin && next ? legBetween(pin, next) : null;
+  });
+
+export const totalOf = (stops: readonly Located[]): Distance =>
+  legsOf(stops).reduce<Distance>(
+    (total, leg) => (leg ? { km: total.km + leg.km, rough: total.rough || leg.rough } : total),
+    { km: 0, rough: false },
+  );
+
+/**
+ * The stops in their shortest order, or null if that would save nothing worth showing. The first stop keeps its
+ * place, as do those with no pin and those already ticked off at the start, from the last of which the rest goes on.
+ */
+export function optimised<S extends Located & { visited?: boolean }>(
+  stops: readonly S[],
+): { stops: S[]; savedKm: number } | null {
+  const next = stops.findIndex((stop) => !stop.visited);
+  if (next < 0) return null;
+  const pinned = stops.flatMap((stop, slot) => (stop.pin ? { stop, slot, pin: stop.pin } : []));
+  const moving = pinned.slice(Math.max(0, pinned.filter(({ slot }) => slot < next).length - 1));
+  const order = shortestOrder(moving.map(({ pin }) => pin)).flatMap((index) => moving[index]?.stop ?? []);
+
+  const reordered = stops.map((stop, i) => order[moving.findIndex(({ slot }) => slot === i)] ?? stop);
+  const savedKm = totalOf(stops).km - totalOf(reordered).km;
+  return savedKm < LEAST_KM ? null : { stops: reordered, savedKm };
+}
+
+/** The stops in the order of `ids`. Any that were added since that order was seen go last. */
+export function inOrder<S>(stops: readonly S[], ids: readonly string[], idOf: (stop: S) => string): S[] {
+  const rank = (stop: S): number => (ids.includes(idOf(stop)) ? ids.indexOf(idOf(stop)) : ids.length);
+  return [...stops].sort((a, b) => rank(a) - rank(b));
+}
