@@ -1,6 +1,78 @@
-import type { ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
+import type { Day } from '../../core/model';
+import { inOrder } from '../../core/plans/route';
+import { FEWEST_STOPS, MOST_STOPS } from '../../core/plans/stops';
+import { useT } from '../../i18n';
+import { useSteadyRead } from '../../queries/read';
+import { Button } from '../../ui/Button';
+import { Group } from '../../ui/Group';
+import { DateRow } from '../calendar/DateRow';
+import type { ScreenProps } from '../routes';
+import { useBusyAct } from '../shared/act';
+import { useLeaveGuard } from '../shared/leave-guard';
 import { Screen } from '../shared/Screen';
+import { NameField } from './NameField';
+import { PlanEditor } from './PlanEditor';
+import { idsOf, type ShownStop, type StopEdits } from './stop-edits';
 
-export function NewPlanScreen(): ReactElement {
-  return <Screen title="NewPlan" />;
+function useDraftStops(firstIds: string[]): [ShownStop[] | undefined, StopEdits] {
+  const [ids, setIds] = useState(() => [...new Set(firstIds)].slice(0, MOST_STOPS));
+  const cards = useSteadyRead('listCardsById', ids);
+  const stops = useMemo(() => cards?.filter(({ pin }) => pin), [cards]);
+  const shownIds = idsOf(stops ?? []);
+  const arrange = (order: string[]): void => setIds((now) => inOrder(now, order, (id) => id));
+
+  const edits: StopEdits = {
+    async add(more) {
+      setIds([...shownIds, ...more]);
+      return true;
+    },
+    async remove(id) {
+      setIds((now) => now.filter((other) => other !== id));
+      return async () => {
+        setIds((now) => [...new Set([...now, id])].slice(0, MOST_STOPS));
+        arrange(shownIds);
+      };
+    },
+    async reorder(order) {
+      arrange(order);
+      return async () => arrange(shownIds);
+    },
+  };
+  return [stops, edits];
+}
+
+export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): ReactElement {
+  const t = useT();
+  const [act, busy] = useBusyAct();
+  const [name, setName] = useState('');
+  const [date, setDate] = useState<Day | null>(null);
+  const [askedToSave, setAskedToSave] = useState(false);
+  const [stops, edits] = useDraftStops(route.params?.itemIds ?? []);
+  const itemIds = idsOf(stops ?? []);
+  const allowLeaving = useLeaveGuard(name !== '' || date !== null || itemIds.length > 0);
+
+  async function save(): Promise<void> {
+    setAskedToSave(true);
+    const outcome = await act((api) => api.createPlan({ name, date }, itemIds));
+    if (!outcome.ok) return;
+    allowLeaving();
+    navigation.replace('Plan', { id: outcome.value });
+  }
+
+  const footer = (
+    <Button kind="primary" label={t('common.save')} disabled={itemIds.length < FEWEST_STOPS} busy={busy} onPress={save} />
+  );
+  return (
+    <Screen title={t('plans.new')} scrolls={false} footer={footer}>
+      {stops && (
+        <PlanEditor stops={stops} edits={edits}>
+          <NameField value={name} onChange={setName} required={askedToSave} />
+          <Group>
+            <DateRow label={t('plans.date')} value={date} onChange={setDate} />
+          </Group>
+        </PlanEditor>
+      )}
+    </Screen>
+  );
 }

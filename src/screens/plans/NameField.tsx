@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { LIMITS } from '../../core/model';
+import { useT } from '../../i18n';
+import { Field } from '../../ui/Field';
+
+interface Props {
+  value: string;
+  onChange(name: string): void;
+  /** An empty name is a fault, and no longer just one not yet typed. */
+  required: boolean;
+  onSubmit?(): void;
+}
+
+export function NameField({ value, onChange, required, onSubmit }: Props): ReactElement {
+  const t = useT();
+  const { length } = value.trim();
+  const tooLong = length > LIMITS.planName ? t('common.problem.tooLong', { limit: LIMITS.planName }) : null;
+  return (
+    <Field
+      label={t('plans.name')}
+      placeholder={t('plans.nameExample')}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={onSubmit}
+      enterKeyHint="done"
+      error={required && length === 0 ? t('common.problem.emptyName') : tooLong}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import Copy from 'lucide-react-native/icons/copy';
+import Download from 'lucide-react-native/icons/download';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState, type ReactElement } from 'react';
+import type { Plan } from '../../core/commands/plans/browse';
+import { useT } from '../../i18n';
+import { Button } from '../../ui/Button';
+import { useConfirm } from '../../ui/device/Confirm';
+import { Group, Row } from '../../ui/Group';
+import { useToast } from '../../ui/Toast';
+import { useGoBack, useNavigator } from '../routes';
+import { useBusyAct } from '../shared/act';
+import { Sheet } from '../shared/Sheet';
+import { ExportSheet } from '../transfer/ExportSheet';
+import { NameField } from './NameField';
+
+export function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }): ReactElement {
+  const t = useT();
+  const [act, busy] = useBusyAct();
+  const confirm = useConfirm();
+  const toast = useToast();
+  const navigation = useNavigator();
+  const goBack = useGoBack();
+  const [task, setTask] = useState<'rename' | 'export' | null>(null);
+  const [name, setName] = useState(plan.name);
+
+  async function startRenaming(): Promise<void> {
+    if ((await act((api) => api.checkFeature('plans'))).ok) setTask('rename');
+  }
+
+  async function rename(): Promise<void> {
+    if ((await act((api) => api.editPlan(plan.id, { name }))).ok) onClose();
+  }
+
+  async function duplicate(): Promise<void> {
+    if (busy) return;
+    const outcome = await act((api) => api.duplicatePlan(plan.id, t('plans.copySuffix')));
+    if (!outcome.ok) return;
+    onClose();
+    navigation.setParams({ id: outcome.value });
+    toast({ text: t('plans.duplicated') });
+  }
+
+  async function remove(): Promise<void> {
+    const question = { title: t('plans.deleteTitle', { name: plan.name }), text: t('plans.deleteText') };
+    if (!(await confirm({ ...question, yes: t('common.delete'), no: t('common.cancel'), destructive: true }))) return;
+    if ((await act((api) => api.deletePlan(plan.id))).ok) goBack();
+  }
+
+  if (task === 'export') return <ExportSheet scope={{ planId: plan.id }} onClose={onClose} />;
+  if (task === 'rename')
+    return (
+      <Sheet
+        title={t('plans.rename')}
+        onClose={onClose}
+        footer={<Button kind="primary" label={t('common.save')} busy={busy} onPress={rename} />}
+      >
+        <NameField value={name} onChange={setName} required onSubmit={rename} />
+      </Sheet>
+    );
+  return (
+    <Sheet title={plan.name} onClose={onClose}>
+      <Group>
+        <Row icon={Pencil} title={t('plans.rename')} onPress={startRenaming} />
+        <Row icon={Copy} title={t('plans.duplicate')} onPress={duplicate} />
+        <Row icon={Download} title={t('plans.export')} onPress={() => setTask('export')} />
+        <Row icon={Trash} tone="danger" title={t('plans.delete')} onPress={remove} />
+      </Group>
+    </Sheet>
+  );
+}

@@ -1,0 +1,65 @@
+import Plus from 'lucide-react-native/icons/plus';
+import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Undo } from '../../core/commands/plans/stops';
+import { optimised } from '../../core/plans/route';
+import { FEWEST_STOPS, MOST_STOPS } from '../../core/plans/stops';
+import { useT } from '../../i18n';
+import { useFormatKm } from '../../i18n/distance';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { Inline } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { useToast } from '../../ui/Toast';
+import { useAct } from '../shared/act';
+import { idsOf, type ShownStop, type StopEdits } from './stop-edits';
+import { StopPicker } from './StopPicker';
+
+const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+
+/** "Add stops" and "Optimise order", whose Undo stays for as long as the order that it made does. */
+export function RouteTools({ stops, edits }: { stops: ShownStop[]; edits: StopEdits }): ReactElement {
+  const t = useT();
+  const act = useAct();
+  const toast = useToast();
+  const formatKm = useFormatKm();
+  const [picking, setPicking] = useState(false);
+  const [result, setResult] = useState<{ order: string[]; savedKm: number; undo: Undo } | null>(null);
+  const tooFew = stops.length < FEWEST_STOPS;
+
+  async function optimise(): Promise<void> {
+    const better = optimised(stops);
+    if (!better) return toast({ text: t('plans.alreadyShortest') });
+    const order = idsOf(better.stops);
+    const undo = await edits.reorder(order);
+    if (undo) setResult({ order, savedKm: better.savedKm, undo });
+  }
+
+  async function takeBack(undo: Undo): Promise<void> {
+    if ((await act(undo)).ok) setResult(null);
+  }
+
+  return (
+    <>
+      {tooFew && <Text tone="muted">{t(stops.length === 0 ? 'plans.needsTwo' : 'plans.needsAnother')}</Text>}
+      <Inline wrap>
+        <Button
+          icon={Plus}
+          label={t('plans.addStops')}
+          onPress={() => (stops.length < MOST_STOPS ? setPicking(true) : toast({ text: t('common.problem.tooManyStops') }))}
+          style={styles.grow}
+        />
+        {stops.length > FEWEST_STOPS && (
+          <Button icon={WandSparkles} label={t('plans.optimise')} onPress={optimise} style={styles.grow} />
+        )}
+      </Inline>
+      {result?.order.join() === idsOf(stops).join() && (
+        <Notice kind="accent" icon={WandSparkles} title={t('plans.saved', { distance: formatKm(result.savedKm) })}>
+          <Button kind="quiet" label={t('common.undo')} onPress={() => void takeBack(result.undo)} />
+        </Notice>
+      )}
+      {picking && <StopPicker stops={stops} onAdd={edits.add} onClose={() => setPicking(false)} />}
+    </>
+  );
+}

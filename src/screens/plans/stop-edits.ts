@@ -1,0 +1,19 @@
+import type { Undo } from '../../core/commands/plans/stops';
+import type { Card } from '../../core/library/cards';
+
+/** A stop of a plan that is not yet saved cannot have been visited. */
+export type ShownStop = Card & { visited?: boolean };
+
+/** How the editor changes its stops: in the database for a stored plan, in memory for a new one. Null is a refusal. */
+export interface StopEdits {
+  add(itemIds: string[]): Promise<boolean>;
+  remove(itemId: string): Promise<Undo | null>;
+  reorder(itemIds: string[]): Promise<Undo | null>;
+}
+
+export const idsOf = (stops: readonly ShownStop[]): string[] => stops.map(({ id }) => id);
+
+/** What can be done to a stop in the list. `remove` resolves with whether it did. */
+export interface StopChanges extends Pick<StopEdits, 'reorder'> {
+  remove(stop: ShownStop): Promise<boolean>;
+}
