@@ -34,7 +34,9 @@ test('acceptance 7: a dated item puts a dot on the 12th, which lists it', async 
   await expect(cards(page)).toHaveCount(0);
   await day(page, 'January 12').click();
   await expect(card(page, 'Kissa Hoshi')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => impact !== 'moderate')).toEqual([]);
+  expect((await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => impact !== 'moderate')).toEqual(
+    [],
+  );
 
   await card(page, 'Kissa Hoshi').click();
   await button(page, 'Clear the date').click();

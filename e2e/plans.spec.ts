@@ -125,7 +125,10 @@ test("Navigate keeps to the map app's limit, and moves on as stops are ticked of
   await tick(page, 'Aoi').click();
   await expect(stop(page, 'Bekko')).toContainText('Next stop');
   await button(page, 'Navigate').click();
-  expect(await opened(page)).toMatchObject({ waypoints: '35.61,139.7|35.64,139.7|35.645,139.7', destination: '35.7,139.7' });
+  expect(await opened(page)).toMatchObject({
+    waypoints: '35.61,139.7|35.64,139.7|35.645,139.7',
+    destination: '35.7,139.7',
+  });
 
   await button(page, 'How you travel: Walk').click();
   await page.getByRole('radio', { name: 'Transit' }).click();

@@ -18,7 +18,10 @@ export async function slide(page: Page, from: Spot, to: Spot) {
   await frame();
   for (let step = 1; step <= steps; step++) {
     const along = (axis: 'x' | 'y') => from[axis] + ((to[axis] - from[axis]) * step) / steps;
-    await input.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [{ x: along('x'), y: along('y') }] });
+    await input.send('Input.dispatchTouchEvent', {
+      type: 'touchMove',
+      touchPoints: [{ x: along('x'), y: along('y') }],
+    });
     await frame();
   }
   await input.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });

@@ -36,7 +36,9 @@ function DayHeading({ day }: { day: Day }): ReactElement {
       <Text variant="strong" role="heading" aria-level={2}>
         {formatDate(day, 'full')}
       </Text>
-      {useRead('listPlans', day)?.map((plan) => <PlanCard key={plan.id} plan={plan} />)}
+      {useRead('listPlans', day)?.map((plan) => (
+        <PlanCard key={plan.id} plan={plan} />
+      ))}
     </Stack>
   );
 }

@@ -53,12 +53,18 @@ export function MonthGrid({ month, today, chosen, onChoose, marksOf }: MonthGrid
         key={day}
         role="radio"
         aria-checked={day === chosen}
-        aria-label={[formatDate(day, 'full'), day === today && t('calendar.today'), marks?.spoken].filter(Boolean).join(', ')}
+        aria-label={[formatDate(day, 'full'), day === today && t('calendar.today'), marks?.spoken]
+          .filter(Boolean)
+          .join(', ')}
         onPress={() => onChoose(day)}
         style={styles.cell}
       >
         <View style={[styles.number, day === today && styles.today, day === chosen && styles.chosen]}>
-          <Text variant={marks ? 'strong' : 'body'} tone={day === chosen ? 'onAccent' : 'ink'} maxFontSizeMultiplier={1.4}>
+          <Text
+            variant={marks ? 'strong' : 'body'}
+            tone={day === chosen ? 'onAccent' : 'ink'}
+            maxFontSizeMultiplier={1.4}
+          >
             {Number(day.slice(-2))}
           </Text>
         </View>

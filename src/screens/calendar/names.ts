@@ -7,7 +7,10 @@ type Part = 'weekday' | 'month' | 'year';
 export function usePartName(part: Part): (date: string) => string {
   const language = useLanguage();
   return useMemo(() => {
-    const formatter = new Intl.DateTimeFormat(language, { [part]: part === 'year' ? 'numeric' : 'short', timeZone: 'UTC' });
+    const formatter = new Intl.DateTimeFormat(language, {
+      [part]: part === 'year' ? 'numeric' : 'short',
+      timeZone: 'UTC',
+    });
     return (date) => formatter.format(Date.parse(date));
   }, [language, part]);
 }

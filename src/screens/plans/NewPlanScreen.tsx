@@ -61,7 +61,13 @@ export function NewPlanScreen({ route, navigation }: ScreenProps<'NewPlan'>): Re
   }
 
   const footer = (
-    <Button kind="primary" label={t('common.save')} disabled={itemIds.length < FEWEST_STOPS} busy={busy} onPress={save} />
+    <Button
+      kind="primary"
+      label={t('common.save')}
+      disabled={itemIds.length < FEWEST_STOPS}
+      busy={busy}
+      onPress={save}
+    />
   );
   return (
     <Screen title={t('plans.new')} scrolls={false} footer={footer}>

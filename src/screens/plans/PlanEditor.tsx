@@ -28,7 +28,14 @@ interface Props {
 const styles = StyleSheet.create({
   panes: { alignItems: 'stretch' },
   side: { flexGrow: 0, flexBasis: 480 },
-  content: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', gap: space.md, padding: space.lg, paddingTop: space.xs },
+  content: {
+    width: '100%',
+    maxWidth: COLUMN,
+    alignSelf: 'center',
+    gap: space.md,
+    padding: space.lg,
+    paddingTop: space.xs,
+  },
   map: { height: 200, borderRadius: radius.md },
   wideMap: { flex: 1, marginRight: space.lg, marginBottom: space.lg, borderRadius: radius.md },
   summary: { alignItems: 'baseline', marginTop: space.xs },
@@ -56,7 +63,9 @@ export function PlanEditor({ stops, edits, onTick, children }: Props): ReactElem
   }
 
   const changes = edits && { reorder: edits.reorder, remove };
-  const map = <RouteMap stops={stops} interactive={wide} onStopPress={setOpenId} style={wide ? styles.wideMap : styles.map} />;
+  const map = (
+    <RouteMap stops={stops} interactive={wide} onStopPress={setOpenId} style={wide ? styles.wideMap : styles.map} />
+  );
 
   return (
     <Inline gap="none" fill style={styles.panes}>

@@ -22,7 +22,14 @@ export function RouteMap({ stops, interactive, onStopPress, style }: Props): Rea
       stops.flatMap((stop, i) => {
         if (!stop.pin) return [];
         const { lat, lng } = stop.pin;
-        return { id: stop.id, lat, lng, number: i + 1, colour: stopColour(stop), label: `${i + 1}. ${placeName(stop)}` };
+        return {
+          id: stop.id,
+          lat,
+          lng,
+          number: i + 1,
+          colour: stopColour(stop),
+          label: `${i + 1}. ${placeName(stop)}`,
+        };
       }),
     [stops],
   );

@@ -47,7 +47,9 @@ export function RouteTools({ stops, edits }: { stops: ShownStop[]; edits: StopEd
         <Button
           icon={Plus}
           label={t('plans.addStops')}
-          onPress={() => (stops.length < MOST_STOPS ? setPicking(true) : toast({ text: t('common.problem.tooManyStops') }))}
+          onPress={() =>
+            stops.length < MOST_STOPS ? setPicking(true) : toast({ text: t('common.problem.tooManyStops') })
+          }
           style={styles.grow}
         />
         {stops.length > FEWEST_STOPS && (

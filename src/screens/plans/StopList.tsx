@@ -40,7 +40,13 @@ const useStyles = themed((colours) => ({
   leg: { minHeight: 28, paddingLeft: space.lg },
 }));
 
-function SwipeToRemove({ onRemove, children }: { onRemove?(): Promise<boolean>; children: ReactElement }): ReactElement {
+function SwipeToRemove({
+  onRemove,
+  children,
+}: {
+  onRemove?(): Promise<boolean>;
+  children: ReactElement;
+}): ReactElement {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
   return (
@@ -69,11 +75,7 @@ function Leg({ distance }: { distance: Distance | null | undefined }): ReactElem
       {distance && (
         <>
           <Icon shape={ArrowDown} size={14} tone="muted" />
-          <Text
-            testID="leg"
-            variant="caption"
-            tone="muted"
-          >
+          <Text testID="leg" variant="caption" tone="muted">
             {formatDistance(distance)}
           </Text>
         </>
@@ -109,7 +111,12 @@ export function StopList({ stops, changes, scroll, onOpen, onTick }: Props): Rea
       renderItem={({ item: stop, index }) => (
         <View>
           <SwipeToRemove onRemove={changes && (() => changes.remove(stop))}>
-            <StopRow {...{ stop, onOpen, onTick }} number={index + 1} isNext={stop.id === next?.id} movable={!!changes} />
+            <StopRow
+              {...{ stop, onOpen, onTick }}
+              number={index + 1}
+              isNext={stop.id === next?.id}
+              movable={!!changes}
+            />
           </SwipeToRemove>
           <Leg distance={legs[index]} />
         </View>

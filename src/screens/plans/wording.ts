@@ -27,7 +27,9 @@ export function useRouteSummary(): (stops: readonly Place[]) => string {
 
 /** A point needs no name in its link, which stays short beside the name that the text already gives. */
 const linkTo = ({ shopName, address, pin }: Place): string =>
-  mapLinkTo(pin && (pin.precision === 'exact' || !address) ? { pin } : { name: shopName ?? '', address: address ?? '' });
+  mapLinkTo(
+    pin && (pin.precision === 'exact' || !address) ? { pin } : { name: shopName ?? '', address: address ?? '' },
+  );
 
 /** A plan as a message that reads well in any chat. */
 export function usePlanText(): (plan: Plan) => string {
