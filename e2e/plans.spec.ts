@@ -11,6 +11,7 @@ const ALL = Object.keys(LATITUDES);
 const visible = (page: Page, id: string) => page.getByTestId(id).filter({ visible: true });
 const stops = (page: Page) => visible(page, 'stop-name');
 const stop = (page: Page, name: string) => visible(page, 'stop').filter({ hasText: name });
+const stopButton = (page: Page, name: string) => stop(page, name).getByRole('button').first();
 const choice = (page: Page, name: string) => page.getByRole('dialog').getByRole('checkbox', { name });
 const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `Visited ${name}` });
 
@@ -65,13 +66,13 @@ test('acceptance 8: dragging C to the top reorders and remeasures, and survives 
 
 test('acceptance 12: deleting item B leaves A and C as the first and second stops', async ({ page }) => {
   await makePlan(page);
-  await button(page, '2. Bekko').last().click();
+  await stopButton(page, 'Bekko').click();
   await button(page, 'Open details').click();
   await button(page, 'Delete').click();
   await button(page.getByRole('alertdialog').or(page.getByRole('dialog')).last(), 'Delete').click();
   await expect(stops(page)).toHaveText(['Aoi', 'Chaya']);
-  await expect(button(stop(page, 'Aoi'), /^1\. Aoi/)).toBeVisible();
-  await expect(button(stop(page, 'Chaya'), '2. Chaya')).toBeVisible();
+  await expect(stopButton(page, 'Aoi')).toHaveAccessibleName('1 Next stop Aoi');
+  await expect(stopButton(page, 'Chaya')).toHaveAccessibleName('2 Chaya');
   await expect(visible(page, 'leg')).toHaveText(['4.4 km']);
 
   await button(page, 'Undo').click();
@@ -87,7 +88,7 @@ test('a swipe removes a stop, but not one of the last two, and the keyboard does
   await button(page, 'Undo').click();
   await expect(stops(page)).toHaveText(['Aoi', 'Bekko', 'Chaya']);
 
-  await button(stop(page, 'Aoi'), /^1\. Aoi/).press('Enter');
+  await stopButton(page, 'Aoi').press('Enter');
   await button(page, 'Move down').press('Enter');
   await expect(shown(page, 'Stop 2 of 3')).toBeVisible();
   await expect(stops(page)).toHaveText(['Bekko', 'Aoi', 'Chaya']);
@@ -170,7 +171,7 @@ test('a plan is dated, renamed, shared as text, duplicated and deleted', async (
   await expect(button(page, /^Tea & cake/)).toHaveCount(1);
   await openTab(page, 'Calendar');
   await expect(page.getByRole('radio', { name: 'Today, 1 plan' })).toBeChecked();
-  await expect(button(page, /^Tea & cake, .* · 2 stops/)).toBeVisible();
+  await expect(button(page, /^Tea & cake .* · 2 stops/)).toBeVisible();
 });
 
 test('Detail adds its place to a plan or starts one, which asks before it is dropped', async ({ page }) => {
@@ -192,7 +193,7 @@ test('after the trial a plan is read-only but usable, and New plan goes on after
   await makePlan(page);
   await endTrial(page);
   await openTab(page, 'Plans');
-  await button(page, 'Sunday, 3 stops').click();
+  await button(page, /^Sunday 3 stops/).click();
   await expect(shown(page, 'This plan is read-only')).toBeVisible();
   await expect(button(page, 'Add stops').or(visible(page, 'handle'))).toHaveCount(0);
   await tick(page, 'Aoi').click();

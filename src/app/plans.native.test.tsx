@@ -46,7 +46,7 @@ test('a plan is made, optimised, navigated, shared and ticked off into the calen
   await screen.findByText('Aoi');
   await goTo('Calendar');
   await screen.findByRole('radio', { name: /Today, 1 item, 1 plan$/ });
-  await press(/^Sunday, .* 1 visited/);
+  await press(/Sunday.* 1 visited/);
   await expectOrder(['Aoi', 'Bekko', 'Chaya']);
   expect(errors.mock.calls).toEqual([]);
 });

@@ -43,7 +43,6 @@ export function PlanCard({ plan }: { plan: PlanSummary }): ReactElement {
 
   return (
     <Touchable
-      aria-label={`${name}, ${details}`}
       onPress={() => navigation.navigate('Plan', { id })}
       style={styles.card}
     >

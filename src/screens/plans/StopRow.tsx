@@ -76,7 +76,6 @@ export function StopRow({ stop, number, isNext, movable, onOpen, onTick }: Props
         </Touchable>
       )}
       <Touchable
-        aria-label={[`${number}. ${name}`, isNext && t('plans.next'), detail].filter(Boolean).join(', ')}
         onPress={() => onOpen(stop.id)}
         style={[styles.main, !onTick && styles.first]}
       >
