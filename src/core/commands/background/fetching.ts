@@ -11,6 +11,7 @@ import { newJob, postponed, writeJob, type FetchJob } from '../../saving/fetch-j
 import { transact, type Core } from '../core';
 import { downloadImage } from '../items/images';
 import { readLanguage } from '../language';
+import { offerFindings } from '../organize/offers';
 import { mergeDuplicates } from './merge-duplicates';
 
 /** Walls are among them, since Instagram raises one when it has been asked too often. */
@@ -18,8 +19,12 @@ const PASSING: FetchProblem[] = ['timeout', 'network', 'busy', 'wall'];
 const COVERS_TRIED = 3;
 
 function withPreview(item: Item, { title, description, imageUrls, place }: Preview): Item {
+  const read = withTexts(item, { title, description }, 'page');
+  const hasNewText = read.title !== item.title || read.description !== item.description;
   return {
-    ...withPlace(withTexts(item, { title, description }, 'page'), place, 'page'),
+    ...withPlace(read, place, 'page'),
+    // What was organized before its page came has more to be read now.
+    aiStatus: hasNewText && item.aiStatus === 'done' ? 'none' : item.aiStatus,
     imageUrls: [...new Set([...item.imageUrls, ...imageUrls])].slice(0, LIMITS.images),
     fetchStatus: 'done',
     fetchProblem: null,
@@ -85,5 +90,7 @@ export async function runFetchJob(core: Core, job: FetchJob): Promise<void> {
   // That was not the page's fault, so the item stays pending and its job is run again.
   if (interrupted && 'problem' in result) return;
   const coverJob = await recordResult(core, job, result);
-  if (coverJob) await fetchCover(core, coverJob);
+  // Failing again brings no new text, and must not bring back an offer that was dismissed.
+  const isNews = 'preview' in result || job.attempts === 0;
+  await Promise.all([coverJob && fetchCover(core, coverJob), isNews && offerFindings(core, job.itemId)]);
 }

@@ -5,6 +5,7 @@ import { createFetchQueue } from '../../saving/fetch-queue';
 import { cacheEntitlement, refreshEntitlement } from '../access/subscription';
 import { transact, type Core } from '../core';
 import { sweepImages } from '../items/images';
+import { failInterruptedCalls } from '../organize/backend-call';
 import { admitWaiting } from '../saving/admit';
 import { runFetchJob } from './fetching';
 import { geocodeWaiting } from './geocoding';
@@ -21,6 +22,7 @@ export function startBackgroundWork(core: Core): Pick<Chore, 'idle' | 'stop'> {
   const fetching = createFetchQueue(core.db, core, (job) => runFetchJob(core, job), core.faults.emit);
   const admitting = chore(() => admitWaiting(core));
   const sweeping = chore(() => sweepImages(core));
+  const recovering = chore(() => failInterruptedCalls(core));
   const reconnecting = chore(() => transact(core, 'free', ({ tx }) => makeAllDue(tx)));
   const geocoding: Chore = chore(async () => {
     const state = await geocodeWaiting(core);
@@ -31,7 +33,7 @@ export function startBackgroundWork(core: Core): Pick<Chore, 'idle' | 'stop'> {
     await refreshEntitlement(core);
     refreshing.wakeIn(ENTITLEMENT_REFRESH_MS);
   });
-  const chores = [refreshing, reconnecting, admitting, fetching, geocoding, sweeping];
+  const chores = [recovering, refreshing, reconnecting, admitting, fetching, geocoding, sweeping];
 
   const wokenBy: Partial<Record<Table, Chore>> = {
     fetchJobs: fetching,
@@ -47,7 +49,7 @@ export function startBackgroundWork(core: Core): Pick<Chore, 'idle' | 'stop'> {
     core.entitlements.subscribe((entitlement) => void cacheEntitlement(core, entitlement).catch(core.faults.emit)),
   ];
 
-  wakeIf(true, refreshing, admitting, fetching, geocoding);
+  wakeIf(true, recovering, refreshing, admitting, fetching, geocoding);
   sweeping.wakeIn(SWEEP_AFTER_MS);
 
   return {

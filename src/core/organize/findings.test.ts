@@ -1,0 +1,43 @@
+import * as fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { fieldsOf, isSamePlace, lackedBy, parseFindings, storedFindings } from './findings';
+
+const word = fc.constantFrom('Hoshi', 'ＨＯＳＨＩ', 'カフェ', 'かふぇ', '渋谷');
+const found = fc.record(
+  { shopName: word, address: word, genreId: word, tags: fc.array(word, { minLength: 1 }) },
+  { requiredKeys: [] },
+);
+const held = fc.record({
+  shopName: fc.option(word),
+  address: fc.option(word),
+  genreId: fc.option(word),
+  pin: fc.constant(null),
+});
+
+it('reads back what it stored', async () => {
+  await fc.assert(
+    fc.property(found, (findings) => void expect(parseFindings(storedFindings(findings))).toEqual(findings)),
+    { seed: 5 },
+  );
+});
+
+it('never counts a field that the item has as lacked', async () => {
+  await fc.assert(
+    fc.property(held, found, (item, findings) =>
+      fieldsOf(lackedBy(item, findings)).every((field) => !Reflect.get(item, field)),
+    ),
+    { seed: 5 },
+  );
+});
+
+it.each(['{', '[1', '{"tags":"x"}', 'null'])('takes %s, as from a damaged backup, for no findings', (stored) => {
+  expect(parseFindings(stored)).toEqual({});
+});
+
+it('tells branches, and shops in one building, apart', () => {
+  const hoshi = { shopName: 'Hoshi', address: '2-3-1 Jingumae' };
+  expect(isSamePlace(hoshi, { shopName: 'HOSHI', address: null })).toBe(true);
+  expect(isSamePlace(hoshi, { ...hoshi, address: '1-1 Ginza' })).toBe(false);
+  expect(isSamePlace(hoshi, { ...hoshi, shopName: 'Tsuki' })).toBe(false);
+  expect(isSamePlace(hoshi, { shopName: null, address: null })).toBe(false);
+});
