@@ -1,4 +1,80 @@
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import type { ReactElement } from 'react';
 import type { ItemDetail } from '../../core/commands/items/browse';
+import { isEmpty, newTo, parseFindings } from '../../core/organize/findings';
+import { useT } from '../../i18n';
+import { Button } from '../../ui/Button';
+import { Inline, Stack } from '../../ui/Stack';
+import { Text } from '../../ui/Text';
+import { radius, space, themed } from '../../ui/theme';
 import type { ItemForm } from '../item/form';
+import { useAct } from '../shared/act';
+import { CaptionPrompt } from './CaptionPrompt';
+import { useOrganizeItem } from './organize-item';
+import { RoundUp } from './RoundUp';
+import { Suggestions } from './Suggestions';
+import { useWhoAnswered } from './wording';
 
-export const OrganizeSection: (props: { item: ItemDetail; form: ItemForm }) => null = () => null;
+const useStyles = themed((colours) => ({
+  panel: { padding: space.md, borderRadius: radius.md, backgroundColor: colours.accentSoft },
+  button: { flexShrink: 0 },
+  aside: { alignSelf: 'flex-end' },
+}));
+
+/** The AI button, what came of it, and whatever is on offer for the item. */
+export function OrganizeSection({ item, form }: { item: ItemDetail; form: ItemForm }): ReactElement {
+  const t = useT();
+  const styles = useStyles();
+  const act = useAct();
+  const whoAnswered = useWhoAnswered();
+  const { organize, busy, result } = useOrganizeItem(item.id, form.edits);
+  const held = { ...form.values, pin: item.pin, tags: form.values.tagInput.tags };
+  const findings = newTo(held, parseFindings(item.findings));
+  const failed = item.aiStatus === 'failed' && !busy;
+
+  function statusText(): string {
+    if (result) return t(`organize.effect.${result.effect}`);
+    if (busy || item.aiStatus === 'pending') return t('organize.working');
+    return t(failed ? 'organize.failed' : 'organize.hint');
+  }
+
+  return (
+    <>
+      {item.fetchProblem === 'wall' && !item.description && (
+        <CaptionPrompt id={item.id} form={form} onKept={organize} />
+      )}
+      <Stack style={styles.panel}>
+        <Inline gap="md">
+          <Button icon={Sparkles} label={t('organize.button')} busy={busy} onPress={organize} style={styles.button} />
+          <Stack gap="none" fill role="status">
+            <Text variant={result ? 'label' : 'caption'}>{statusText()}</Text>
+            {result && (
+              <Text variant="caption" tone="muted">
+                {whoAnswered(result.by)}
+              </Text>
+            )}
+          </Stack>
+        </Inline>
+        {failed && (
+          <Button
+            icon={Smartphone}
+            label={t('organize.useDevice')}
+            onPress={() => organize(true)}
+            style={styles.aside}
+          />
+        )}
+        {findings.places && <RoundUp id={item.id} places={findings.places} unsaved={form.edits} />}
+        <Suggestions id={item.id} findings={findings} form={form} />
+        {!isEmpty(findings) && (
+          <Button
+            kind="quiet"
+            label={t('organize.dismiss')}
+            onPress={() => act((api) => api.dismissFindings(item.id))}
+            style={styles.aside}
+          />
+        )}
+      </Stack>
+    </>
+  );
+}
