@@ -13,7 +13,11 @@ export interface Draft {
   url: string;
   origin: Origin;
   createdAt: Instant;
+  /** A further identity, by which the entry that it was imported from is known again. */
+  importKey?: string;
   title?: string | null;
+  /** The title only stands in until the page gives one. */
+  provisionalTitle?: boolean;
   sharedText?: string;
   description?: string;
   note?: string;
@@ -33,6 +37,9 @@ export function withPlace(item: Item, place: StatedPlace | null | undefined, ori
   const address = place.address && shorten(place.address, LIMITS.address);
   return withPin(withTexts(item, { shopName, address }, origin), place.pin, origin);
 }
+
+/** Empty for an item that has only its host name, which stands in for a title. */
+export const ownTitleOf = ({ title, url }: Pick<Item, 'title' | 'url'>): string => (title === hostOf(url) ? '' : title);
 
 function blankItem(draft: Draft, now: Instant): Item {
   return {
@@ -66,7 +73,8 @@ function blankItem(draft: Draft, now: Instant): Item {
 
 export function itemFromDraft(draft: Draft, now: Instant): Item {
   const { title, description, origin } = draft;
-  const item = withPlace(withTexts(blankItem(draft, now), { title, description }, origin), draft.place, origin);
+  const titled = withTexts(blankItem(draft, now), { title }, draft.provisionalTitle ? 'share' : origin);
+  const item = withPlace(withTexts(titled, { description }, origin), draft.place, origin);
 
   // A map link says its place with no request, so it is a pin at once, offline too.
   const linked = draft.place?.pin ? null : readMapLink(draft.url);

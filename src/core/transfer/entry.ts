@@ -5,6 +5,8 @@ import type { Day, Instant, Pin } from '../model';
 export interface Entry {
   /** '' where the file gives none. */
   title: string;
+  /** The title is only the name of the account that posted it. */
+  titleIsAccount?: boolean;
   /** Always http(s). */
   url?: string;
   note: string;

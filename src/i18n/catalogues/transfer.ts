@@ -1,5 +1,149 @@
 import type { Translation } from '../translation';
+import * as files from './transfer-files';
+import * as importing from './transfer-import';
 
-export const en = {};
+export const en = {
+  ...files.en,
+  import: importing.en,
+  number: '{{number, number}}',
+  reading: 'Reading the file…',
+  cancelling: 'Cancelling…',
+  cancelled: 'Cancelled. Nothing was changed.',
+  waiting: 'Waiting for room',
+  drop: {
+    title: 'Drop to import',
+    text: 'A file from another app, or a backup.',
+    several: 'Drop one file at a time, or zip them together.',
+  },
+  lists: {
+    title: 'Genre and to-visit',
+    text: 'Choose a list to give its items a genre or mark them to visit. Each list’s name becomes a tag.',
+    all: 'All items',
+    none: 'In no list',
+    toVisit: 'Add to Places to Visit',
+  },
+  export: {
+    titleOf_one: 'Export {{count, number}} item',
+    titleOf_other: 'Export {{count, number}} items',
+    format: 'Format',
+    formats: {
+      csv: { title: 'CSV', detail: 'For Excel, Numbers and Google Sheets' },
+      kml: { title: 'KML', detail: 'For Google My Maps, Google Earth and Organic Maps' },
+      gpx: { title: 'GPX', detail: 'For GPS devices and hiking apps' },
+      geojson: { title: 'GeoJSON', detail: 'For mapping tools' },
+      bookmarks: { title: 'Bookmarks', detail: 'For browsers and Raindrop' },
+    },
+    empty: 'There is nothing to export yet.',
+    leftOut_one: '{{count, number}} item has no pin, so this format leaves it out. CSV holds everything.',
+    leftOut_other: '{{count, number}} items have no pin, so this format leaves them out. CSV holds everything.',
+    save: 'Save file',
+    share: 'Share',
+    running: 'Writing the file…',
+    done_one: 'Exported {{count, number}} item',
+    done_other: 'Exported {{count, number}} items',
+  },
+  backup: {
+    title: 'Keep a copy of everything',
+    text: 'Your library is only on this device. A backup is one file with every item, photo, tag, genre and plan.',
+    start: 'Back up now',
+    fileName: 'Saved Places backup',
+    running: 'Making the backup…',
+    done: 'Your backup is ready. Keep the file somewhere other than this device.',
+  },
+  restore: {
+    title: 'Restore',
+    choose: 'Choose a backup',
+    chooseText: 'From this device, another phone or a browser',
+    madeOn: 'Backup of {{date}}',
+    items: 'Items',
+    pictures: 'Photos',
+    empty: 'This backup has no items.',
+    how: 'What to do with your library',
+    modes: {
+      merge: { title: 'Merge', detail: 'Adds what is missing. Everything on this device stays.' },
+      replace: { title: 'Replace', detail: 'Removes everything on this device, and leaves exactly the backup.' },
+    },
+    sure: 'Replace your library?',
+    sureText_one:
+      'The {{count, number}} item on this device is removed, with its tags and plans. This cannot be undone.',
+    sureText_other:
+      'The {{count, number}} items on this device are removed, with their tags and plans. This cannot be undone.',
+    start: 'Restore',
+    running: 'Restoring…',
+    done: {
+      merge_one: 'Restored. {{count, number}} item was added.',
+      merge_other: 'Restored. {{count, number}} items were added.',
+      replace_one: 'Restored. Your library has {{count, number}} item.',
+      replace_other: 'Restored. Your library has {{count, number}} items.',
+    },
+  },
+};
 
-export const ja: Translation<typeof en> = {};
+export const ja: Translation<typeof en> = {
+  ...files.ja,
+  import: importing.ja,
+  number: '{{number, number}}',
+  reading: 'ファイルを読み込んでいます…',
+  cancelling: 'キャンセルしています…',
+  cancelled: 'キャンセルしました。データは変更していません。',
+  waiting: '保存待ち',
+  drop: {
+    title: 'ドロップして取り込む',
+    text: 'ほかのアプリのファイルや、バックアップを開けます。',
+    several: 'ファイルは1つずつドロップするか、zipにまとめてください。',
+  },
+  lists: {
+    title: 'ジャンルと「行きたい」',
+    text: 'リストごとに、ジャンルや「行きたい」をまとめて設定できます。リスト名はタグになります。',
+    all: 'すべてのアイテム',
+    none: 'リストなし',
+    toVisit: '行きたい場所に追加',
+  },
+  export: {
+    titleOf_other: '{{count, number}}件を書き出す',
+    format: '形式',
+    formats: {
+      csv: { title: 'CSV', detail: 'Excel、Numbers、Google スプレッドシート用' },
+      kml: { title: 'KML', detail: 'Google マイマップ、Google Earth、Organic Maps用' },
+      gpx: { title: 'GPX', detail: 'GPS機器や登山アプリ用' },
+      geojson: { title: 'GeoJSON', detail: '地図ツール用' },
+      bookmarks: { title: 'ブックマーク', detail: 'ブラウザやRaindrop用' },
+    },
+    empty: '書き出せるものがまだありません。',
+    leftOut_other: 'ピンのない{{count, number}}件は、この形式には入りません。CSVならすべて書き出せます。',
+    save: 'ファイルに保存',
+    share: '共有',
+    running: '書き出しています…',
+    done_other: '{{count, number}}件を書き出しました',
+  },
+  backup: {
+    title: 'まるごと控えておく',
+    text: 'ライブラリはこの端末にしかありません。アイテム、写真、タグ、ジャンル、プランを、1つのファイルに保存できます。',
+    start: '今すぐバックアップ',
+    fileName: '行きたいメモ バックアップ',
+    running: 'バックアップを作成しています…',
+    done: 'バックアップを作成しました。この端末とは別の場所に保管してください。',
+  },
+  restore: {
+    title: '復元',
+    choose: 'バックアップを選ぶ',
+    chooseText: 'ほかのスマートフォンやブラウザで作ったものも使えます',
+    madeOn: '{{date}}のバックアップ',
+    items: 'アイテム',
+    pictures: '写真',
+    empty: 'このバックアップにアイテムはありません。',
+    how: '今のライブラリの扱い',
+    modes: {
+      merge: { title: '統合する', detail: '足りないものを追加します。この端末のデータはすべて残ります。' },
+      replace: { title: '置き換える', detail: 'この端末のデータをすべて削除し、バックアップと同じ状態にします。' },
+    },
+    sure: 'ライブラリを置き換えますか？',
+    sureText_other: 'この端末の{{count, number}}件を、タグやプランとともに削除します。元には戻せません。',
+    start: '復元する',
+    running: '復元しています…',
+    done: {
+      merge_other: '復元しました。{{count, number}}件を追加しました。',
+      replace_other: '復元しました。ライブラリは{{count, number}}件です。',
+    },
+  },
+};

@@ -1,6 +1,8 @@
 /** The one way by which anything new enters the library, and so the one place where the free limit is applied. */
+import type { Insertable } from 'kysely';
 import { roomFor } from '../../access/access';
 import { countRows, insertRows } from '../../database/bulk';
+import type { Schema } from '../../database/schema';
 import { itemFromDraft, type Draft } from '../../library/draft';
 import { readGenres, withKnownGenre } from '../../library/genres';
 import { addIdentities } from '../../library/identities';
@@ -8,6 +10,7 @@ import type { Item } from '../../library/item';
 import { insertItems } from '../../library/items';
 import { addTaggings } from '../../library/tags';
 import { linkIdentity } from '../../links/identity';
+import type { Instant } from '../../model';
 import { newJob, type FetchJob } from '../../saving/fetch-jobs';
 import { readWaiting, removeWaiting } from '../../saving/inbox';
 import { transact, type Core, type Transaction } from '../core';
@@ -20,6 +23,18 @@ function jobsFor(item: Item, { origin }: Draft): FetchJob[] {
   return item.imageUrls.slice(0, 1).map((url) => newJob(item.id, 'cover', url, priority));
 }
 
+function identitiesOf({ url, importKey }: Draft): string[] {
+  const identity = linkIdentity(url);
+  return importKey === undefined || importKey === identity ? [identity] : [identity, importKey];
+}
+
+export const waitingRow = (draft: Draft, receivedAt: Instant): Insertable<Schema['inbox']> => ({
+  id: draft.id,
+  identity: linkIdentity(draft.url),
+  receivedAt,
+  draft: JSON.stringify(draft),
+});
+
 async function createItems(core: Core, { tx, now }: Transaction, drafts: readonly Draft[]): Promise<void> {
   const genres = drafts.some(({ genreId }) => genreId) ? await readGenres(tx) : [];
   const made = drafts.map((draft) => ({ draft, item: itemFromDraft(withKnownGenre(draft, genres), now) }));
@@ -29,7 +44,7 @@ async function createItems(core: Core, { tx, now }: Transaction, drafts: readonl
   );
   await addIdentities(
     tx,
-    drafts.map(({ id, url }) => ({ itemId: id, identity: linkIdentity(url) })),
+    drafts.flatMap((draft) => identitiesOf(draft).map((identity) => ({ itemId: draft.id, identity }))),
   );
   await addTaggings(
     tx,
@@ -51,12 +66,7 @@ export async function readRoom({ tx, access }: Pick<Transaction, 'tx' | 'access'
 export async function admit(core: Core, transaction: Transaction, drafts: readonly Draft[]): Promise<number> {
   const room = Math.min(drafts.length, await readRoom(transaction));
   await createItems(core, transaction, drafts.slice(0, room));
-  const waiting = drafts.slice(room).map((draft) => ({
-    id: draft.id,
-    identity: linkIdentity(draft.url),
-    receivedAt: transaction.now,
-    draft: JSON.stringify(draft),
-  }));
+  const waiting = drafts.slice(room).map((draft) => waitingRow(draft, transaction.now));
   await insertRows(transaction.tx, 'inbox', waiting);
   return room;
 }

@@ -6,6 +6,11 @@ export const fileOfBytes = (name: string, bytes: Uint8Array): ImportFile => ({
   read: (offset, length) => Promise.resolve(bytes.subarray(offset, offset + length)),
 });
 
+export function refuseIfTooLarge({ size, mostBytes = Infinity }: ImportFile, most: number): void {
+  const limit = Math.min(most, mostBytes);
+  if (size > limit) throw new Refusal({ problem: 'too-large', limit });
+}
+
 /** Exactly the bytes asked for. */
 export async function readBytes(file: ImportFile, offset: number, length: number): Promise<Uint8Array> {
   if (offset < 0 || length < 0 || offset + length > file.size) throw new Refusal({ problem: 'damaged' });

@@ -45,6 +45,7 @@ export function entryOf(draft: Draft): Entry | SkipReason {
   if (!url && !address && !(pin && title)) return whyNot(draft);
   return {
     title,
+    titleIsAccount: (Boolean(ownTitle) && draft.titleIsAccount) || undefined,
     url,
     note: prose(draft.note),
     description: prose(draft.description),

@@ -1,5 +1,5 @@
 import { LIMITS } from '../../model';
-import { shorten } from '../../text/tidy';
+import { shorten, tagName } from '../../text/tidy';
 import type { Entry } from '../entry';
 import { distinctNames } from './draft';
 import type { LimitedField } from './reading';
@@ -22,17 +22,21 @@ export interface Overflow {
   kept: boolean;
 }
 
+/** A name as a tag within its limit. It gets no ellipsis, which a tag would spell out as three dots. */
+export const tagOf = (name: string): string => tagName(shorten(tagName(name), LIMITS.tagName).replace(/…$/, ''));
+
 /** Shortens each text that is past its limit, and adds it whole to the description while there is room. */
 export function fitted(entry: Entry): { entry: Entry; overflows: Overflow[] } {
   const overflows: Overflow[] = [];
   let { description } = entry;
   const fit = (field: LimitedField, text: string): string => {
-    if (text.length <= FIELD_LIMITS[field]) return text;
+    const isTag = field === 'tag' || field === 'list';
+    if ((isTag ? tagName(text) : text).length <= FIELD_LIMITS[field]) return text;
     if (description.length < LIMITS.description && !description.includes(text)) {
       description = shorten(description ? `${description}\n\n${text}` : text, LIMITS.description);
     }
     overflows.push({ field, text, kept: description.includes(text) });
-    return shorten(text, FIELD_LIMITS[field]);
+    return isTag ? tagOf(text) : shorten(text, FIELD_LIMITS[field]);
   };
   if (description.length > LIMITS.description) {
     overflows.push({ field: 'description', text: description, kept: false });

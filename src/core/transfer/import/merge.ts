@@ -9,8 +9,11 @@ export function merged(copies: [Entry, ...Entry[]]): Entry {
   const texts = (field: 'note' | 'description'): string =>
     [...new Set(copies.map((copy) => copy[field]))].filter(Boolean).join('\n\n');
   const earliest = copies.reduce((soonest, copy) => Math.min(soonest, copy.savedAt ?? Infinity), Infinity);
+  const { title, titleIsAccount } =
+    copies.find((copy) => copy.title && !copy.titleIsAccount) ?? copies.find((copy) => copy.title) ?? copies[0];
   return {
-    title: first('title'),
+    title,
+    titleIsAccount,
     url: first('url'),
     note: texts('note'),
     description: texts('description'),

@@ -21,6 +21,8 @@ export const IMPORT_LIMITS = {
 export interface ImportFile {
   name: string;
   size: number;
+  /** The largest file that this device can read, where it has such a limit. */
+  mostBytes?: number;
   read(offset: number, length: number): Promise<Uint8Array>;
 }
 
@@ -94,7 +96,9 @@ type Cause =
         | 'xml-entities'
         | 'online-map-only'
         /** The app's own backup, which is restored, not imported. */
-        | 'backup';
+        | 'backup'
+        | 'not-a-backup'
+        | 'newer-backup';
     }
   | {
       problem:
@@ -113,13 +117,31 @@ type Cause =
 /** `inFile` is the path in a zip, for showing only. */
 export type ImportProblem = Cause & { inFile?: string };
 
-/** Carries a problem up to `readImport`, which returns it as a value. */
+/** Carries a problem up to `orProblem`, which returns it as a value. */
 export class Refusal extends Error {
   readonly reason: ImportProblem;
 
   constructor(reason: ImportProblem) {
     super(reason.problem);
     this.reason = reason;
+  }
+}
+
+export async function orProblem<T>(read: () => Promise<T>): Promise<T | ImportProblem> {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof Refusal) return error.reason;
+    throw error;
+  }
+}
+
+/** Says in which of a zip's files a problem lay. */
+export async function within<T>(path: string, read: () => Promise<T>): Promise<T> {
+  try {
+    return await read();
+  } catch (error) {
+    throw error instanceof Refusal ? new Refusal({ inFile: path, ...error.reason }) : error;
   }
 }
 

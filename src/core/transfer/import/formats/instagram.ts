@@ -34,7 +34,8 @@ async function readRows(rows: unknown[], intake: Intake): Promise<void> {
     const fields = [...Object.values(objectOf(row.string_map_data)), ...listOf(row.string_list_data)].map(objectOf);
     const url = stringOf(fields.find((field) => field.href)?.href);
     const name = repaired(fields.find((field) => field.value)?.value);
-    if (url) intake.add({ title: name || repaired(row.title), url, lists, savedAt: timeOf(fields) });
+    if (url)
+      intake.add({ title: name || repaired(row.title), titleIsAccount: true, url, lists, savedAt: timeOf(fields) });
     // Only the row that starts a collection has both a title and a name. Any other is a post that has been deleted.
     else if (name && (row.title || fields.length > 2)) lists = [name];
     else intake.skip('no-link-or-place', name || repaired(row.title));
@@ -62,7 +63,7 @@ async function readBlock(block: JsonObject, lists: string[], depth: number, inta
   if (url) {
     const caption = repaired((texts.find(({ label }) => label === 'Caption') ?? texts[0])?.value).trim();
     const title = shorten(oneLine(caption), LIMITS.title) || ownerIn(fields, depth);
-    intake.add({ title, url, description: caption, lists, savedAt: timeOf([block]) });
+    intake.add({ title, titleIsAccount: !caption, url, description: caption, lists, savedAt: timeOf([block]) });
     return intake.pace.breathe();
   }
   const within = depth === 0 ? [repaired(texts[0]?.value)] : lists;

@@ -1,3 +1,4 @@
+import { backupFolderOf } from '../../backup/layout';
 import { syntaxOf } from '../document';
 import { Refusal } from '../reading';
 import { findHeader } from '../spreadsheet/layout';
@@ -19,7 +20,7 @@ const REVIEWS = /"five_star_rating_published"|"Star Rating"/;
 /** The members that may hold saves, going by their paths. */
 export function candidatesAmong(members: Member[]): Member[] {
   const some = (pattern: RegExp): boolean => members.some(({ path }) => pattern.test(path));
-  if (some(/^backup\.json$/)) throw new Refusal({ problem: 'backup' });
+  if (backupFolderOf(members) !== null) throw new Refusal({ problem: 'backup' });
   if (some(WORKBOOK)) throw new Refusal({ problem: 'workbook' });
   const files = members.filter(({ path, size }) => size > 0 && READABLE.test(path) && !HIDDEN.test(path));
   const saves = files.filter(({ path }) => SOCIAL_SAVES.test(path));

@@ -1,5 +1,5 @@
 import { TextDecoder } from '@exodus/bytes/encoding.js';
-import { readBytes } from '../bytes';
+import { readBytes, refuseIfTooLarge } from '../bytes';
 import type { Pace } from '../pace';
 import { IMPORT_LIMITS, Refusal, type ImportFile } from '../reading';
 
@@ -30,6 +30,14 @@ const uint64 = (view: DataView, at: number): number =>
 const damaged = (): Refusal => new Refusal({ problem: 'damaged' });
 
 export const isZip = ([p, k, kind]: Uint8Array): boolean => p === 0x50 && k === 0x4b && (kind === 3 || kind === 5);
+
+/** Whether a file is a zip. Refuses an empty file, and a zip past its limit. */
+export async function checkedIsZip(file: ImportFile): Promise<boolean> {
+  if (file.size === 0) throw new Refusal({ problem: 'empty' });
+  if (!isZip(await readBytes(file, 0, Math.min(file.size, 4)))) return false;
+  refuseIfTooLarge(file, IMPORT_LIMITS.zipBytes);
+  return true;
+}
 
 async function locate(file: ImportFile): Promise<{ count: number; length: number; offset: number }> {
   const tailLength = Math.min(file.size, LOCATOR.size + END.size + END.longestComment);

@@ -2,7 +2,7 @@ import { fileOfBytes } from '../bytes';
 import { HEAD_BYTES, headOf } from '../decode';
 import { readDocument } from '../document';
 import type { Intake } from '../intake';
-import { IMPORT_LIMITS, Refusal, type ImportFile, type ImportFormat } from '../reading';
+import { IMPORT_LIMITS, Refusal, within, type ImportFile, type ImportFormat } from '../reading';
 import { candidatesAmong, holdsSaves } from './choose';
 import { isZip, listZip, type Member } from './directory';
 import { unpack } from './unpack';
@@ -37,16 +37,14 @@ async function readMembers(zip: ImportFile, depth: number, progress: Progress): 
   if (depth > IMPORT_LIMITS.zipDepth) throw new Refusal({ problem: 'too-deep', limit: IMPORT_LIMITS.zipDepth });
   const candidates = candidatesAmong(await listZip(zip, progress.intake.pace));
   for (const member of candidates) {
-    try {
+    await within(member.path, async () => {
       const head = await take(zip, member, Math.min(member.size, HEAD_BYTES), progress);
       // Beside other files, a text with links is more likely a read-me than a list.
       const isLoneText = candidates.length === 1 && /\.txt$/i.test(member.path);
       if (isLoneText || isZip(head) || holdsSaves(member.path, headOf(head))) {
         await readMember(zip, member, depth, progress);
       }
-    } catch (error) {
-      throw error instanceof Refusal ? new Refusal({ inFile: member.path, ...error.reason }) : error;
-    }
+    });
   }
 }
 

@@ -1,0 +1,81 @@
+import { appendFile, CachesDirectoryPath, mkdir, read, stat, unlink, writeFile } from '@dr.pogodin/react-native-fs';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { errorCodes, isErrorWithCode, keepLocalCopy, pick, saveDocuments } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import Share from 'react-native-share';
+import type { ChosenFile, OutgoingFile } from './file-shapes';
+
+/** Every piece crosses to native code as base64, and decoding one holds up the screen. */
+const PIECE_BYTES = 256 * 1024;
+/** The file library casts a position to 32 bits there. */
+const ANDROID_MOST_BYTES = 2 ** 31 - 1;
+
+export const CAN_SHARE_FILES: boolean = true;
+
+function nullIfCancelled(error: unknown): null {
+  if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) return null;
+  throw error;
+}
+
+/** It may be gone already, and the system clears the cache folder in the end. */
+const discard = (path: string): Promise<void> => unlink(path).catch(() => undefined);
+
+async function readRange(path: string, offset: number, length: number): Promise<Uint8Array> {
+  const bytes = new Uint8Array(length);
+  for (let at = 0; at < length; at += PIECE_BYTES)
+    bytes.set(fromBase64(await read(path, Math.min(PIECE_BYTES, length - at), offset + at, 'base64')), at);
+  return bytes;
+}
+
+/** Null if the user chose none. A provider's file may be a stream, so a copy is what is read. */
+export async function chooseFile(): Promise<ChosenFile | null> {
+  const [picked] = (await pick().catch(nullIfCancelled)) ?? [];
+  if (!picked) return null;
+  const name = picked.name ?? '';
+  // Android takes copying an empty file for a failure.
+  if (picked.size === 0) return { name, size: 0, read: async () => new Uint8Array(), release: () => undefined };
+
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: picked.uri, fileName: 'chosen' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') throw new Error(copy.copyError);
+  const path = decodeURIComponent(copy.localUri);
+  return {
+    name,
+    size: (await stat(path)).size,
+    mostBytes: Platform.OS === 'android' ? ANDROID_MOST_BYTES : undefined,
+    read: (offset, length) => readRange(path, offset, length),
+    release: () => void discard(path),
+  };
+}
+
+async function save(uri: string, fileName: string, mimeType: string): Promise<boolean> {
+  const [saved] =
+    (await saveDocuments({ sourceUris: [uri], fileName, mimeType, copy: true }).catch(nullIfCancelled)) ?? [];
+  if (saved?.error) throw new Error(saved.error);
+  return saved !== undefined;
+}
+
+/** False if the user backed out. */
+export async function handOverFile({ name, mimeType, way, fill }: OutgoingFile): Promise<boolean> {
+  const folder = `${CachesDirectoryPath}/outgoing`;
+  const path = `${folder}/${name}`;
+  const uri = `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  await discard(folder);
+  await mkdir(folder);
+  // Another app may read a shared file long after the share menu has closed, so that one stays until the next.
+  let shared = false;
+  try {
+    await writeFile(path, '', 'base64');
+    await fill({ write: (bytes) => appendFile(path, toBase64(bytes), 'base64') });
+    if (way === 'save') return await save(uri, name, mimeType);
+    shared = true;
+    return (await Share.open({ url: uri, type: mimeType, failOnCancel: false })).success;
+  } finally {
+    if (!shared) await discard(folder);
+  }
+}
+
+/** Nothing is dropped on a phone. */
+export const useDroppedFiles: (onDrop: (files: ChosenFile[]) => void) => boolean = () => false;
