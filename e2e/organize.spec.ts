@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { CAFE_POST, CAFE_REPLY, startModel } from '../server/ai/testing/model';
 import { expect, test } from './support/fixtures';
-import { button, card, cards, endTrial, field, heading, paste, share, shown, start } from './support/steps';
+import { button, card, cards, endTrial, field, heading, openTab, paste, share, shown, start } from './support/steps';
 
 /** The real backend, asking a model that gives these answers and then `CAFE_REPLY`. */
 const withBackend = test.extend<{ answers: Response[]; model: Awaited<ReturnType<typeof startModel>> }>({
@@ -29,7 +29,8 @@ async function expectFilledAndPinned(page: Page) {
   await expect(page.getByRole('checkbox', { name: 'Food' })).toBeChecked();
   await expect(button(page, 'Remove tag retro')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(cards(page)).toHaveAccessibleName(/On the map/);
+  await openTab(page, 'Map');
+  await expect(button(page, /^Kissa Hoshi/)).toBeInViewport();
 }
 
 test('acceptance 6: AI fills in a café and pins it, with no backend', async ({ page, samples }) => {
