@@ -3,7 +3,6 @@ import type { Translation } from '../translation';
 export const en = {
   screen: 'Item',
   title: 'Title',
-  openLink: 'Open {{host}}',
   copyLink: 'Copy link',
   photo: 'Photo {{number}} of {{total}}',
   previousPhoto: 'Previous photo',
@@ -46,7 +45,6 @@ export const en = {
 export const ja: Translation<typeof en> = {
   screen: 'アイテム',
   title: 'タイトル',
-  openLink: '{{host}}を開く',
   copyLink: 'リンクをコピー',
   photo: '写真 {{number}} / {{total}}',
   previousPhoto: '前の写真',

@@ -7,7 +7,6 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Item } from '../../core/library/item';
-import { hostOf } from '../../core/links/url';
 import type { FetchProblem } from '../../core/pages/result';
 import { useT } from '../../i18n';
 import { useOnline } from '../../queries/app';
@@ -52,12 +51,7 @@ export function Source({ item, children }: { item: Item; children: ReactNode }):
     <Stack gap="xs">
       {children}
       <Inline>
-        <Touchable
-          role="link"
-          aria-label={t('item.openLink', { host: hostOf(item.url) })}
-          onPress={() => openLink(item.url)}
-          style={styles.link}
-        >
+        <Touchable role="link" onPress={() => openLink(item.url)} style={styles.link}>
           <Icon shape={ExternalLink} size={16} tone="accent" />
           <Text variant="label" tone="accent" numberOfLines={1} style={styles.url}>
             {item.url.replace(/^https?:\/\/(www\.)?/i, '')}

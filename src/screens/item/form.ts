@@ -61,7 +61,7 @@ export function useItemForm(item: ItemDetail): ItemForm {
     unsaved: Object.keys(edits).length > 0,
     change: ({ tagInput: input, ...fields }) =>
       setChanges((before) => ({
-        fields: { ...before.fields, ...fields },
+        fields: differing({ ...before.fields, ...fields }, stored),
         tags: input
           ? { added: without(input.tags, item.tags), removed: without(item.tags, input.tags), typed: input.typed }
           : before.tags,

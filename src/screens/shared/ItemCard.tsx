@@ -52,16 +52,9 @@ export const ItemCard = memo(function ItemCard({ card, genre, selected, onPress,
   const status =
     card.fetchStatus !== 'done' &&
     [card.title !== host && host, t(`common.card.${card.fetchStatus}`)].filter(Boolean).join(' · ');
-  const spoken = [
-    card.title,
-    details,
-    status,
-    card.pin && t('common.card.hasPin'),
-    card.toVisit && t('common.card.toVisit'),
-  ];
 
-  const mark = (shape: IconShape): ReactElement => (
-    <View style={styles.mark}>
+  const mark = (shape: IconShape, label: string): ReactElement => (
+    <View role="img" aria-label={label} style={styles.mark}>
       <Icon shape={shape} size={15} tone="accent" />
     </View>
   );
@@ -71,15 +64,14 @@ export const ItemCard = memo(function ItemCard({ card, genre, selected, onPress,
       testID="card"
       role={selected === undefined ? 'button' : 'checkbox'}
       aria-checked={selected}
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onPress(card.id)}
       onLongPress={onLongPress && (() => onLongPress(card.id))}
       style={styles.card}
     >
       <CardPhoto card={card} style={[styles.photo, selected && styles.chosen]}>
         <Inline gap="xs" style={styles.marks}>
-          {card.pin && mark(MapPin)}
-          {card.toVisit && mark(Flag)}
+          {card.pin && mark(MapPin, t('common.card.hasPin'))}
+          {card.toVisit && mark(Flag, t('common.card.toVisit'))}
         </Inline>
         {selected !== undefined && (
           <View style={[styles.mark, styles.tick, selected && styles.ticked]}>
