@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import { button, card, cards, heading, mapLink, openTab, paste, shown, start } from './support/steps';
 import { centreOf, slide } from './support/touch';
@@ -32,11 +32,9 @@ test('acceptance 7: a dated item puts a dot on the 12th, which lists it', async 
   await expect(day(page, 'January 12, 2027, 1 item').getByTestId('dot')).toBeVisible();
   await expect(page.getByTestId('dot')).toHaveCount(1);
   await expect(cards(page)).toHaveCount(0);
+  await expectAccessible(page);
   await day(page, 'January 12').click();
   await expect(card(page, 'Kissa Hoshi')).toBeVisible();
-  expect((await new AxeBuilder({ page }).analyze()).violations.filter(({ impact }) => impact !== 'moderate')).toEqual(
-    [],
-  );
 
   await card(page, 'Kissa Hoshi').click();
   await button(page, 'Clear the date').click();

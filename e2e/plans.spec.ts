@@ -1,5 +1,5 @@
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import { button, card, endTrial, field, heading, mapLink, openTab, paste, shown, start } from './support/steps';
 import { centreOf, slide } from './support/touch';
@@ -17,11 +17,6 @@ const tick = (page: Page, name: string) => page.getByRole('checkbox', { name: `V
 
 /** The last link that the app would have opened. */
 const opened = async (page: Page) => Object.fromEntries(new URL(await page.evaluate('window.opened')).searchParams);
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
-}
 
 async function makePlan(page: Page, names = ['Aoi', 'Bekko', 'Chaya']) {
   await openTab(page, 'Plans');
@@ -94,6 +89,28 @@ test('a swipe removes a stop, but not one of the last two, and the keyboard does
   await expect(stops(page)).toHaveText(['Bekko', 'Aoi', 'Chaya']);
   await button(page, 'Remove from plan').press('Enter');
   await expect(stops(page)).toHaveText(['Bekko', 'Chaya']);
+});
+
+test('a mouse drags a stop too, and a swipe that it gives up opens nothing', async ({ page }) => {
+  await makePlan(page);
+  async function pull(from: { x: number; y: number }, x: number, y: number) {
+    await page.mouse.move(from.x, from.y);
+    await page.mouse.down();
+    await page.mouse.move(from.x + x, from.y + y, { steps: 15 });
+  }
+  const row = await centreOf(stopButton(page, 'Bekko'));
+  await pull(row, -50, 0);
+  await page.mouse.move(row.x - 5, row.y, { steps: 15 });
+  await page.mouse.up();
+
+  await pull(await centreOf(stop(page, 'Chaya').getByTestId('handle')), 0, -110);
+  await expect(async () => expect((await stop(page, 'Bekko').boundingBox())!.y).toBeGreaterThan(row.y)).toPass({
+    timeout: 15_000,
+  });
+  await page.mouse.up();
+  await expect(stops(page)).toHaveText(['Aoi', 'Chaya', 'Bekko']);
+  await stopButton(page, 'Bekko').click();
+  await expect(shown(page, 'Stop 3 of 3')).toBeVisible();
 });
 
 test('the order is optimised only when asked, and that can be undone', async ({ page }) => {
@@ -169,9 +186,26 @@ test('a plan is dated, renamed, shared as text, duplicated and deleted', async (
   await button(page, 'Delete plan').click();
   await button(page, 'Delete').click();
   await expect(button(page, /^Tea & cake/)).toHaveCount(1);
+  await expectAccessible(page);
   await openTab(page, 'Calendar');
   await expect(page.getByRole('radio', { name: 'Today, 1 plan' })).toBeChecked();
   await expect(button(page, /^Tea & cake .* · 2 stops/)).toBeVisible();
+});
+
+test('a selection on Home starts a plan with those that have pins, and a plan is exported', async ({ page, site }) => {
+  await paste(page, site.page('/recipe', { title: 'Pancakes' }));
+  await card(page, 'Pancakes').click({ delay: 800 });
+  for (const name of ['Chaya', 'Daiku']) await card(page, name).click();
+  await button(page, /^More/).click();
+  await button(page, /plan/i).click();
+  await expect(shown(page, '1 item with no pin was left out.')).toBeVisible();
+  await expect(stops(page)).toHaveCount(2);
+  await field(page, 'Plan name').fill('Sunday');
+  await button(page, 'Save').click();
+
+  await button(page, 'Plan options').click();
+  await button(page, 'Export').click();
+  await expect(shown(page, /GPX/).first()).toBeVisible();
 });
 
 test('Detail adds its place to a plan or starts one, which asks before it is dropped', async ({ page }) => {

@@ -6,6 +6,9 @@ import { shortestOrder } from './shortest-order';
 /** Less than this is shown as 0.0 km. */
 export const LEAST_KM = 0.05;
 
+/** How many places the picker lists as near a plan's stops. */
+export const MOST_NEARBY = 50;
+
 export interface Distance {
   km: number;
   /** Measured from a pin that stands for too wide an area to trust the figure. */

@@ -1,6 +1,7 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { today } from '../../core/days';
 import type { Day } from '../../core/model';
 import { useT } from '../../i18n';
@@ -19,6 +20,9 @@ interface Props {
   /** Left out, the date is only shown. */
   onChange?(day: Day | null): void;
 }
+
+/** As tall as the longest month, so that the arrows stay under the thumb while pages turn. */
+const styles = StyleSheet.create({ sixWeeks: { minHeight: 334 } });
 
 /** A row of a `Group` that shows a date, and opens a calendar to choose it. */
 export function DateRow({ label, value, onChange }: Props): ReactElement {
@@ -51,7 +55,9 @@ export function DateRow({ label, value, onChange }: Props): ReactElement {
           onClose={() => setMonth(null)}
           footer={<Button label={t('calendar.today')} onPress={() => choose(now)} />}
         >
-          <MonthPager month={month} today={now} chosen={value} onTurn={setMonth} onChoose={choose} />
+          <View style={styles.sixWeeks}>
+            <MonthPager month={month} today={now} chosen={value} onTurn={setMonth} onChoose={choose} />
+          </View>
         </Sheet>
       )}
     </>

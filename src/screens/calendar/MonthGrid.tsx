@@ -25,8 +25,8 @@ const useStyles = themed((colours) => ({
   weekday: { flex: 1, paddingVertical: space.xs },
   cell: { flex: 1, minHeight: TOUCH, alignItems: 'center' },
   number: {
-    minWidth: 36,
-    minHeight: 36,
+    minWidth: 32,
+    minHeight: 32,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -35,7 +35,7 @@ const useStyles = themed((colours) => ({
   },
   today: { borderColor: colours.accent },
   chosen: { backgroundColor: colours.accent },
-  marks: { height: 14 },
+  marks: { height: 12, marginBottom: space.xs },
 }));
 
 export function MonthGrid({ month, today, chosen, onChoose, marksOf }: MonthGridProps): ReactElement {

@@ -13,7 +13,6 @@ import { PlanCard } from './PlanCard';
 import { useStartPlan } from './start-plan';
 
 const USUAL_CARD = 400;
-const KEEP_POSITION = { disabled: true };
 
 const styles = StyleSheet.create({
   content: { padding: space.sm },
@@ -49,7 +48,7 @@ export function PlansScreen(): ReactElement {
             <PlanCard plan={item} />
           </View>
         )}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={plans ? empty : null}
         contentContainerStyle={styles.content}
       />

@@ -1,26 +1,35 @@
 import Plus from 'lucide-react-native/icons/plus';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Undo } from '../../core/commands/plans/stops';
 import { optimised } from '../../core/plans/route';
 import { FEWEST_STOPS, MOST_STOPS } from '../../core/plans/stops';
 import { useT } from '../../i18n';
 import { useFormatKm } from '../../i18n/distance';
 import { Button } from '../../ui/Button';
-import { Notice } from '../../ui/Notice';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
+import { radius, space, themed } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { useAct } from '../shared/act';
 import { idsOf, type ShownStop, type StopEdits } from './stop-edits';
 import { StopPicker } from './StopPicker';
 
-const styles = StyleSheet.create({ grow: { flexGrow: 1 } });
+const useStyles = themed((colours) => ({
+  grow: { flexGrow: 1 },
+  result: {
+    paddingLeft: space.lg,
+    paddingRight: space.xs,
+    borderRadius: radius.md,
+    backgroundColor: colours.accentSoft,
+  },
+  saved: { flex: 1, paddingVertical: space.sm },
+}));
 
 /** "Add stops" and "Optimise order", whose Undo stays for as long as the order that it made does. */
 export function RouteTools({ stops, edits }: { stops: ShownStop[]; edits: StopEdits }): ReactElement {
   const t = useT();
+  const styles = useStyles();
   const act = useAct();
   const toast = useToast();
   const formatKm = useFormatKm();
@@ -57,9 +66,12 @@ export function RouteTools({ stops, edits }: { stops: ShownStop[]; edits: StopEd
         )}
       </Inline>
       {result?.order.join() === idsOf(stops).join() && (
-        <Notice kind="accent" icon={WandSparkles} title={t('plans.saved', { distance: formatKm(result.savedKm) })}>
+        <Inline role="status" style={styles.result}>
+          <Text variant="label" style={styles.saved}>
+            {t('plans.saved', { distance: formatKm(result.savedKm) })}
+          </Text>
           <Button kind="quiet" label={t('common.undo')} onPress={() => void takeBack(result.undo)} />
-        </Notice>
+        </Inline>
       )}
       {picking && <StopPicker stops={stops} onAdd={edits.add} onClose={() => setPicking(false)} />}
     </>

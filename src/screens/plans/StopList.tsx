@@ -11,6 +11,7 @@ import { Icon } from '../../ui/Icon';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, themed } from '../../ui/theme';
+import { useDirections } from './directions';
 import { idsOf, type ShownStop, type StopChanges } from './stop-edits';
 import { StopRow } from './StopRow';
 import { useFormatDistance } from './wording';
@@ -26,6 +27,8 @@ interface Props {
 
 /** Far enough not to be a slip of the thumb. */
 const SWIPE_TO_REMOVE = 96;
+/** A handle is only for dragging, so a finger that is already moving as it lands still takes hold. */
+const QUICK_START = 1000;
 
 const useStyles = themed((colours) => ({
   swiped: { borderRadius: radius.md },
@@ -40,21 +43,27 @@ const useStyles = themed((colours) => ({
   leg: { minHeight: 28, paddingLeft: space.lg },
 }));
 
-function SwipeToRemove({
-  onRemove,
-  children,
-}: {
+interface SwipeProps {
   onRemove?(): Promise<boolean>;
+  onSwiping(swiping: boolean): void;
   children: ReactElement;
-}): ReactElement {
+}
+
+function SwipeToRemove({ onRemove, onSwiping, children }: SwipeProps): ReactElement {
   const styles = useStyles();
   const row = useRef<SwipeableMethods>(null);
+  const settle = (): void => void setTimeout(() => onSwiping(false));
   return (
     <Swipeable
       ref={row}
       enabled={onRemove !== undefined}
       rightThreshold={SWIPE_TO_REMOVE}
-      onSwipeableWillOpen={() => void onRemove?.().finally(() => row.current?.close())}
+      onSwipeableOpenStartDrag={() => onSwiping(true)}
+      onSwipeableWillClose={settle}
+      onSwipeableWillOpen={() => {
+        settle();
+        void onRemove?.().finally(() => row.current?.close());
+      }}
       containerStyle={styles.swiped}
       renderRightActions={() => (
         <View style={styles.bin}>
@@ -88,8 +97,13 @@ function Leg({ distance }: { distance: Distance | null | undefined }): ReactElem
 export function StopList({ stops, changes, scroll, onOpen, onTick }: Props): ReactElement {
   // The list keeps a dropped stop where it fell, so it starts afresh if that order could not be saved.
   const [refusals, setRefusals] = useState(0);
+  const swiping = useRef(false);
+  const directions = useDirections();
   const legs = legsOf(stops);
   const next = onTick && stops.find((stop) => !stop.visited);
+
+  /** A mouse ends a swipe with a click on whatever it held. */
+  const unlessSwiping = (run: () => void) => () => void (swiping.current || run());
 
   async function drop(order: ShownStop[]): Promise<void> {
     if (!(await changes?.reorder(idsOf(order)))) setRefusals((count) => count + 1);
@@ -104,15 +118,22 @@ export function StopList({ stops, changes, scroll, onOpen, onTick }: Props): Rea
       scrollableRef={scroll}
       overDrag="vertical"
       dragActivationDelay={0}
+      dragActivationFailOffset={QUICK_START}
       enableActiveItemSnap={false}
       activeItemScale={1.02}
       inactiveItemOpacity={0.7}
       onDragEnd={({ data, fromIndex, toIndex }) => void (fromIndex !== toIndex && drop(data))}
       renderItem={({ item: stop, index }) => (
         <View>
-          <SwipeToRemove onRemove={changes && (() => changes.remove(stop))}>
+          <SwipeToRemove
+            onSwiping={(now) => (swiping.current = now)}
+            onRemove={changes && (() => changes.remove(stop))}
+          >
             <StopRow
-              {...{ stop, onOpen, onTick }}
+              stop={stop}
+              onOpen={unlessSwiping(() => onOpen(stop.id))}
+              onTick={onTick && unlessSwiping(() => onTick(stop))}
+              onDirections={unlessSwiping(() => directions(stop))}
               number={index + 1}
               isNext={stop.id === next?.id}
               movable={!!changes}

@@ -7,13 +7,14 @@ import { StyleSheet } from 'react-native';
 import type { Card } from '../../core/library/cards';
 import type { ItemFilter } from '../../core/library/filter';
 import { placeName } from '../../core/plans/place';
-import type { Distance } from '../../core/plans/route';
+import { MOST_NEARBY, type Distance } from '../../core/plans/route';
 import { MOST_STOPS } from '../../core/plans/stops';
 import { useT } from '../../i18n';
 import { useCards, useSteadyRead } from '../../queries/read';
 import { Button } from '../../ui/Button';
 import { Chip, ChipStrip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { Touchable } from '../../ui/Touchable';
@@ -31,8 +32,6 @@ interface Props {
 }
 
 type Candidate = Card & { distance?: Distance };
-
-const KEEP_POSITION = { disabled: true };
 
 const styles = StyleSheet.create({ list: { paddingHorizontal: space.lg } });
 
@@ -82,6 +81,11 @@ export function StopPicker({ stops, onAdd, onClose }: Props): ReactElement {
   ) : (
     <EmptyState icon={MapPin} title={t('plans.picker.none')} text={t('plans.picker.noneText')} />
   );
+  const more = (
+    <Text variant="caption" tone="muted" centred>
+      {t('plans.picker.nearest', { most: MOST_NEARBY })}
+    </Text>
+  );
   const label = picked.length > 0 ? t('plans.picker.add', { count: picked.length }) : t('common.add');
   const footer = <Button kind="primary" label={label} disabled={picked.length === 0} busy={busy} onPress={add} />;
 
@@ -105,9 +109,10 @@ export function StopPicker({ stops, onAdd, onClose }: Props): ReactElement {
         keyExtractor={(card) => card.id}
         renderItem={row}
         onEndReached={near ? undefined : newest.loadMore}
-        maintainVisibleContentPosition={KEEP_POSITION}
+        maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
+        ListFooterComponent={near && nearest?.length === MOST_NEARBY ? more : null}
         ListEmptyComponent={cards ? empty : null}
         contentContainerStyle={styles.list}
       />

@@ -13,7 +13,6 @@ import { radius, space, themed, TOUCH } from '../../ui/theme';
 import { ON_GENRE } from '../../ui/theme/colours';
 import { Touchable } from '../../ui/Touchable';
 import { CardPhoto } from '../shared/CardPhoto';
-import { useDirections } from './directions';
 import { stopColour } from './RouteMap';
 import type { ShownStop } from './stop-edits';
 import { Tick } from './Tick';
@@ -23,8 +22,9 @@ interface Props {
   number: number;
   isNext: boolean;
   movable: boolean;
-  onOpen(id: string): void;
-  onTick?(stop: ShownStop): void;
+  onOpen(): void;
+  onTick?(): void;
+  onDirections(): void;
 }
 
 /** In a narrower window, or with large text, the name needs the photo's room. */
@@ -52,10 +52,9 @@ const useStyles = themed((colours) => ({
   digits: { color: ON_GENRE, fontSize: 13 },
 }));
 
-export function StopRow({ stop, number, isNext, movable, onOpen, onTick }: Props): ReactElement {
+export function StopRow({ stop, number, isNext, movable, onOpen, onTick, onDirections }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
-  const directions = useDirections();
   const { width, fontScale } = useWindowDimensions();
   const withPhoto = width / fontScale >= ROOM_FOR_PHOTO;
   const name = placeName(stop);
@@ -69,16 +68,13 @@ export function StopRow({ stop, number, isNext, movable, onOpen, onTick }: Props
           role="checkbox"
           aria-checked={stop.visited}
           aria-label={t('plans.visited', { name })}
-          onPress={() => onTick(stop)}
+          onPress={onTick}
           style={styles.target}
         >
           <Tick checked={stop.visited === true} />
         </Touchable>
       )}
-      <Touchable
-        onPress={() => onOpen(stop.id)}
-        style={[styles.main, !onTick && styles.first]}
-      >
+      <Touchable onPress={onOpen} style={[styles.main, !onTick && styles.first]}>
         <View>
           {withPhoto && <CardPhoto card={stop} small style={styles.photo} />}
           <View style={[styles.number, withPhoto && styles.onPhoto, { backgroundColor: stopColour(stop) }]}>
@@ -108,7 +104,7 @@ export function StopRow({ stop, number, isNext, movable, onOpen, onTick }: Props
         tone="accent"
         label={t('plans.directionsTo', { name })}
         disabled={!isFindable(stop)}
-        onPress={() => directions(stop)}
+        onPress={onDirections}
       />
       {movable && (
         <Sortable.Handle style={styles.target}>

@@ -3,7 +3,7 @@ import { Linking, Platform } from 'react-native';
 import type { MapApps } from './map-apps-on-device';
 
 const ios = Platform.OS === 'ios';
-/** Only Google's app answers to these. Info.plist and AndroidManifest.xml declare that they are asked about. */
+/** Only Google's app answers to these. Unless Info.plist or AndroidManifest.xml lists one, the answer is always no. */
 const GOOGLE_MAPS = ios ? 'comgooglemaps://' : 'google.navigation:q=0,0';
 
 export function useMapApps(): MapApps {

@@ -20,16 +20,24 @@ it('ranks other pins by the nearest stop, across the antimeridian too, and filte
   expect(await near('', [unpinned])).toEqual([]);
 });
 
-it.each([0.001, 0.0026])('finds the same 50 in a crowd %f degrees apart as measuring every pin does', async (gap) => {
-  const device = await startDevice();
-  const centre = { lat: 35, lng: 139 };
-  const stop = await addPlace(device, centre.lat, centre.lng);
-  const pins = Array.from({ length: 100 }, (_, i) => ({
-    lat: 35 + (Math.floor(i / 10) - 4.3) * gap,
-    lng: 139 + ((i % 10) - 4.6) * gap,
-  }));
-  for (const { lat, lng } of pins) await addPlace(device, lat, lng);
-  const expected = pins.map((pin) => distanceKm(centre, pin)).sort((a, b) => a - b);
-  const found = await device.api.listCardsNearStops({}, [stop]);
-  expect(found.map(({ distance }) => distance.km)).toEqual(expected.slice(0, 50));
-});
+it.each([
+  ['all', '', () => true],
+  ['a few', 'tea', (i: number) => i % 6 === 0],
+])(
+  'finds the same 50 among %s of a crowd as measuring every pin does',
+  async (_, search, matches) => {
+    const device = await startDevice();
+    const centre = { lat: 35, lng: 139 };
+    const stop = await addPlace(device, centre.lat, centre.lng);
+    const pins = Array.from({ length: 400 }, (_, i) => ({
+      lat: 35 + (Math.floor(i / 20) - 9.27) / 1100,
+      lng: 139 + ((i % 20) - 9.61) / 900,
+    }));
+    for (const [i, { lat, lng }] of pins.entries())
+      await addPlace(device, lat, lng, { title: matches(i) ? 'Tea' : 'Inn' });
+    const expected = pins.flatMap((pin, i) => (matches(i) ? distanceKm(centre, pin) : [])).sort((a, b) => a - b);
+    const found = await device.api.listCardsNearStops({ search }, [stop]);
+    expect(found.map(({ distance }) => distance.km)).toEqual(expected.slice(0, 50));
+  },
+  60_000,
+);
