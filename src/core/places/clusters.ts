@@ -28,8 +28,9 @@ interface Heap extends Point {
 }
 
 const STACK_KM = 0.03;
-/** In points, about a marker's own point. */
-const NAME_ROOM = { aside: 96, above: 24, below: 62 };
+/** The room that a name needs, in points about its marker's own point. */
+const CLEAR_OF_MARKERS = { aside: 68, above: 24, below: 60 };
+const CLEAR_OF_NAMES = { aside: 104, above: 40, below: 40 };
 
 /** How near, in points, a marker draws others in. A crowded one reaches further, which keeps a dense map calm. */
 const reachOf = (count: number): number => Math.min(80, 44 + 16 * Math.log10(count));
@@ -66,21 +67,24 @@ function genresOf(tallies: readonly Tally[]): Cluster['genres'] {
   return [...counts].map(([genreId, count]) => ({ genreId, count })).sort((a, b) => b.count - a.count);
 }
 
-const crowds = (heap: Heap, other: Heap): boolean =>
-  other !== heap &&
-  Math.abs(other.x - heap.x) < NAME_ROOM.aside &&
-  other.y - heap.y < NAME_ROOM.above &&
-  heap.y - other.y < NAME_ROOM.below;
+const isClear = (heap: Heap, others: readonly Heap[], { aside, above, below }: typeof CLEAR_OF_NAMES): boolean =>
+  others.every(
+    (other) =>
+      other === heap || Math.abs(other.x - heap.x) >= aside || other.y - heap.y >= above || heap.y - other.y >= below,
+  );
 
 /** Every tallied pin is in exactly one cluster. They come from north to south, as a screen is read. */
 export function clustersOf(tallies: readonly Tally[], { across }: Grid): Cluster[] {
   const heaps = gather(heapsOf(tallies, across)).sort((a, b) => b.y - a.y);
+  const named: Heap[] = [];
   return heaps.map((heap) => {
     const { lat, lng, tallies: own } = heap;
     const edge = (pick: typeof Math.min, side: keyof Bounds): number => pick(...own.map((tally) => tally[side]));
     const [south, west] = [edge(Math.min, 'south'), edge(Math.min, 'west')];
     const [north, east] = [edge(Math.max, 'north'), edge(Math.max, 'east')];
     const count = total(own);
+    const hasRoom = count === 1 && isClear(heap, heaps, CLEAR_OF_MARKERS) && isClear(heap, named, CLEAR_OF_NAMES);
+    if (hasRoom) named.push(heap);
     return {
       key: `${across}:${heap.cell}`,
       lat,
@@ -90,7 +94,7 @@ export function clustersOf(tallies: readonly Tally[], { across }: Grid): Cluster
       bounds: { south, west, north, east },
       itemId: (own[0] as Tally).itemId,
       stacked: count > 1 && distanceKm({ lat: south, lng: west }, { lat: north, lng: east }) < STACK_KM,
-      hasRoom: count === 1 && !heaps.some((other) => crowds(heap, other)),
+      hasRoom,
     };
   });
 }

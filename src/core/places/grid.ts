@@ -18,7 +18,7 @@ export interface Grid {
   firstRow: number;
 }
 
-const RADIANS = Math.PI / 180;
+export const RADIANS = Math.PI / 180;
 
 /** In cells, east from the antimeridian and north from the equator. */
 export const placeOn = (across: number, { lat, lng }: Point): { x: number; y: number } => ({

@@ -1,8 +1,8 @@
 /** Questions about many pins that SQLite answers itself, so that they are never all held in JavaScript. */
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
-import type { Schema } from '../database/schema';
+import type { Db, Schema } from '../database/schema';
 import type { Bounds, Point } from '../model';
-import type { Grid } from './grid';
+import { RADIANS, type Grid } from './grid';
 
 type Items = SelectQueryBuilder<Schema, 'items', object>;
 
@@ -65,16 +65,26 @@ export async function readCorners(items: Items): Promise<Point[]> {
 }
 
 /** The sine of an angle up to a right angle either way, by its series: right to 4 parts in a million. */
-function sine(degrees: string): string {
-  const x = `((${degrees}) * ${Math.PI / 180})`;
-  return `(${x} * ${[72, 42, 20, 6].reduce((rest, divisor) => `(1 - ${x} * ${x} / ${divisor} * ${rest})`, '1')})`;
-}
+const sine = (x: string): string =>
+  `(${x} * ${[72, 42, 20, 6].reduce((rest, divisor) => `(1 - ${x} * ${x} / ${divisor} * ${rest})`, '1')})`;
 
-/** Grows with the distance from `from`, and is null with no pin. It is the haversine, for a SQLite with no sine. */
-export function remoteness(from: Point): RawBuilder<number | null> {
-  const [lat, lng] = [`(${Number(from.lat)})`, `(${Number(from.lng)})`];
-  const north = sine(`(lat - ${lat}) / 2`);
-  const east = sine(`min(abs(lng - ${lng}), 360 - abs(lng - ${lng})) / 2`);
-  const narrowing = `${Math.cos((from.lat * Math.PI) / 180)} * ${sine('90 - abs(lat)')}`;
-  return sql.raw(`${north} * ${north} + ${narrowing} * ${east} * ${east}`);
+/** The ids of the items nearest to `from`, with the unpinned last. It is the haversine, for a SQLite with no sine. */
+export async function readNearestIds(db: Db, items: Items, from: Point, limit: number): Promise<string[]> {
+  const angles = items
+    .select([
+      'id',
+      sql`(lat - ${from.lat}) * ${RADIANS / 2}`.as('north'),
+      sql`min(abs(lng - ${from.lng}), 360 - abs(lng - ${from.lng})) * ${RADIANS / 2}`.as('east'),
+      sql`(90 - abs(lat)) * ${RADIANS}`.as('polar'),
+    ])
+    // With a limit of its own it is not merged into the outer query, so each angle is worked out once.
+    .limit(sql.lit(-1));
+  const [north, east, polar] = ['north', 'east', 'polar'].map((angle) => sql.raw(sine(angle)));
+  const rows = await db
+    .selectFrom(angles.as('angles'))
+    .select('id')
+    .orderBy(sql`${north} * ${north} + ${Math.cos(from.lat * RADIANS)} * ${polar} * ${east} * ${east} nulls last`)
+    .limit(limit)
+    .execute();
+  return rows.map(({ id }) => id);
 }

@@ -4,7 +4,7 @@ export const en = {
   noMap: 'The map cannot be shown',
   noWebGl: 'This browser has WebGL turned off. Turn on graphics acceleration in its settings, or use another browser.',
   noKey: 'This copy of the app was built with no Google Maps key. Your pins are kept, and Directions still works.',
-  offline: { title: 'You are offline', text: 'Your pins are all here. Streets may be missing.' },
+  offline: 'You are offline, so streets may be missing.',
   empty: {
     title: 'Your places will appear here',
     text: 'Save a restaurant’s page or a map link, or give an item an address, and it becomes a pin.',
@@ -118,7 +118,7 @@ export const ja: Translation<typeof en> = {
   noWebGl:
     'このブラウザではWebGLが無効です。設定でグラフィックアクセラレーションを有効にするか、別のブラウザをお使いください。',
   noKey: 'このアプリはGoogleマップのキーなしでビルドされています。ピンは保存されており、経路案内も使えます。',
-  offline: { title: 'オフラインです', text: 'ピンはすべて見られます。道路は表示されないことがあります。' },
+  offline: 'オフラインのため、道路は表示されないことがあります。',
   empty: {
     title: '保存したスポットがここに並びます',
     text: 'お店のページや地図のリンクを保存するか、住所を入力すると、ピンが立ちます。',
@@ -136,7 +136,7 @@ export const ja: Translation<typeof en> = {
   showAll: 'すべてのピンを表示',
   planThese: 'プランにする',
   places_other: '{{count, number}}か所',
-  placesHere_other: 'この場所の{{count, number}}件',
+  placesHere_other: 'このあたりの{{count, number}}か所',
   listInView_other: '表示中の{{count, number}}か所を一覧で見る',
   cluster: 'この付近に{{count}}か所',
   stack: '同じ位置に{{count}}か所',

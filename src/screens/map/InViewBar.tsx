@@ -23,7 +23,7 @@ interface Props {
 
 const styles = StyleSheet.create({
   bar: { justifyContent: 'center' },
-  floating: { boxShadow: FLOATING, borderWidth: 0, paddingHorizontal: space.lg },
+  floating: { boxShadow: FLOATING, paddingHorizontal: space.lg },
 });
 
 /** What can be done with the pins in view. */

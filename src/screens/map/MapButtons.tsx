@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { useT } from '../../i18n';
 import { IconButton } from '../../ui/IconButton';
 import { Spinner } from '../../ui/Progress';
-import { FLOATING, radius, themed, TOUCH } from '../../ui/theme';
+import { radius, themed, TOUCH } from '../../ui/theme';
+import { floating } from './floating';
 
 const useStyles = themed((colours) => ({
-  floating: { borderRadius: radius.pill, backgroundColor: colours.surface, boxShadow: FLOATING },
+  floating: { borderRadius: radius.pill, ...floating(colours) },
   waiting: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
 }));
 

@@ -8,7 +8,8 @@ import { boxOf, MarkerShape } from '../../ui/map/MarkerShape';
 import type { MapView, Padding } from '../../ui/map/props';
 import { Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { FLOATING, radius, space, themed } from '../../ui/theme';
+import { radius, space, themed } from '../../ui/theme';
+import { floating } from './floating';
 import { LocationNotice } from './LocationNotice';
 import { LocateButton, ZoomButtons } from './MapButtons';
 import { usePlaceMarker, ZOOM_FOR } from './markers';
@@ -42,8 +43,7 @@ const useStyles = themed((colours) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
     borderRadius: radius.md,
-    backgroundColor: colours.surface,
-    boxShadow: FLOATING,
+    ...floating(colours),
   },
 }));
 

@@ -35,7 +35,7 @@ const useStyles = themed((colours) => ({
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },
-  results: { position: 'absolute', top: 0, left: 0, right: 0, maxHeight: '100%', backgroundColor: colours.paper },
+  results: { position: 'absolute', inset: 0, backgroundColor: colours.paper },
 }));
 
 function Results({ found, onChoose }: { found: Found | null; onChoose(pin: Pin): void }): ReactElement {

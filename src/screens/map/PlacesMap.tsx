@@ -1,5 +1,5 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { lazy, startTransition, Suspense, useState, type ReactElement } from 'react';
+import { lazy, startTransition, Suspense, useDeferredValue, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useApp, useOnline } from '../../queries/app';
@@ -20,8 +20,8 @@ interface Props extends Omit<MapProps, FromTheApp | Optional>, Partial<Pick<MapP
 }
 
 const useStyles = themed((colours) => ({
-  frame: { justifyContent: 'center', overflow: 'hidden', backgroundColor: colours.sunken },
-  explanation: { alignSelf: 'center', width: '100%', maxWidth: 420, paddingHorizontal: space.sm },
+  frame: { overflow: 'hidden', backgroundColor: colours.sunken },
+  explanation: { alignSelf: 'center', width: '100%', maxWidth: 420, padding: space.sm },
 }));
 
 /** A map, which is loaded when first shown. Where there can be none, it says why. */
@@ -32,22 +32,26 @@ export function PlacesMap({ style, interactive = true, onView, ...map }: Props):
   const online = useOnline();
   const [canDraw, setCanDraw] = useState(true);
   const [view, setView] = useState<MapView | null>(null);
+  // Making a map is slow, so the screen round it is drawn first.
+  const due = useDeferredValue(true, false);
   const names = useSteadyRead('listMapNames', view, useLanguage());
 
   return (
     <View style={[styles.frame, style]}>
       {hasMap && canDraw ? (
         <Suspense>
-          <MapCanvas
-            {...{ ...map, interactive, online, names }}
-            label={t('common.tabs.Map')}
-            streetStyleUrl={mapStyleUrl}
-            onView={(next) => {
-              if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
-              onView?.(next);
-            }}
-            onUnavailable={() => setCanDraw(false)}
-          />
+          {due && (
+            <MapCanvas
+              {...{ ...map, interactive, online, names }}
+              label={t('common.tabs.Map')}
+              streetStyleUrl={mapStyleUrl}
+              onView={(next) => {
+                if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
+                onView?.(next);
+              }}
+              onUnavailable={() => setCanDraw(false)}
+            />
+          )}
         </Suspense>
       ) : (
         <View style={styles.explanation}>

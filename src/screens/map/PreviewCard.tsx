@@ -12,12 +12,13 @@ import { onBackButton } from '../../ui/device/page';
 import { IconButton } from '../../ui/IconButton';
 import { Inline, Stack } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { FLOATING, radius, space, themed } from '../../ui/theme';
+import { radius, space, themed } from '../../ui/theme';
 import { Touchable } from '../../ui/Touchable';
 import { useDirections } from '../plans/directions';
 import { useNavigator } from '../routes';
 import { CardPhoto } from '../shared/CardPhoto';
 import { GenreBadge, useGenres } from '../shared/genres';
+import { floating } from './floating';
 import { useDistanceText } from './position';
 
 interface Props {
@@ -27,7 +28,7 @@ interface Props {
 }
 
 const useStyles = themed((colours) => ({
-  card: { flexDirection: 'row', borderRadius: radius.lg, backgroundColor: colours.surface, boxShadow: FLOATING },
+  card: { flexDirection: 'row', borderRadius: radius.lg, ...floating(colours) },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.sm, paddingRight: 0 },
   photo: { width: '36%', maxWidth: 112, minHeight: 104, alignSelf: 'stretch' },
   name: { fontSize: 18, lineHeight: 23 },

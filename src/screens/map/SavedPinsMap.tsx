@@ -22,7 +22,7 @@ import { usePosition } from './position';
 import { PreviewCard } from './PreviewCard';
 
 /** Clear of the buttons at the side and the bar at the foot. */
-const PADDING: Padding = { top: 72, right: 64, bottom: 116, left: 56 };
+const PADDING: Padding = { top: 60, right: 76, bottom: 116, left: 48 };
 /** A cluster that is still whole this close opens as a list. */
 const CLOSEST = 17.5;
 /** The preview card covers about this share of the map, from its foot. */
@@ -31,9 +31,9 @@ const UNDER_CARD = 0.28;
 const useStyles = themed((colours) => ({
   area: { flex: 1, marginTop: space.xs, borderTopWidth: 1, borderColor: colours.hairline },
   // The foot stays clear of the map's own credits.
-  over: { flex: 1, justifyContent: 'space-between', gap: space.sm, padding: space.md, paddingBottom: space.xxl },
-  top: { flexDirection: 'row', justifyContent: 'flex-end', alignItems: 'flex-start', gap: space.sm },
-  notices: { maxWidth: 440 },
+  over: { flex: 1, justifyContent: 'flex-end', padding: space.md, paddingBottom: space.xxl },
+  buttons: { position: 'absolute', top: space.md, right: space.md },
+  notices: { paddingHorizontal: space.lg, paddingVertical: space.xs },
   foot: { flexShrink: 1, width: '100%', maxWidth: 440, alignSelf: 'center' },
 }));
 
@@ -48,10 +48,14 @@ export function SavedPinsMap({ filter, onClearFilter }: { filter: PinFilter; onC
   const [view, setView] = useState<MapView | null>(null);
   // Until the user goes somewhere, the map keeps every pin in view.
   const [roaming, setRoaming] = useState(false);
-  const [selectedId, select] = useState<string | null>(null);
+  // A selection lasts as long as the filter that it was made under.
+  const [selection, setSelection] = useState<{ id: string | null; filter: PinFilter }>();
+  const selectedId = selection?.filter === filter ? selection.id : null;
+  const select = (id: string | null): void => setSelection({ id, filter });
   const [listed, setListed] = useState<{ bounds: Bounds | null }>();
 
   const extent = useSteadyRead('readPinExtent', filter);
+  const isEmpty = extent?.length === 0;
   // New markers are drawn in the background, so that they never hold up a drag or a press.
   const shown = useDeferredValue(useSteadyRead('readMapView', filter, view));
   const markers = useClusterMarkers(shown?.clusters, selectedId);
@@ -97,8 +101,7 @@ export function SavedPinsMap({ filter, onClearFilter }: { filter: PinFilter; onC
 
   function foot(): ReactElement | null {
     if (selected?.pin) return <PreviewCard card={selected} position={position} onClose={() => select(null)} />;
-    if (extent?.length === 0)
-      return Object.values(filter).some(Boolean) ? <NoMatch onClear={onClearFilter} /> : <NoPins />;
+    if (isEmpty) return Object.values(filter).some(Boolean) ? <NoMatch onClear={onClearFilter} /> : <NoPins />;
     if (!extent || !shown) return null;
     const bounds = view?.bounds ?? null;
     return (
@@ -111,38 +114,41 @@ export function SavedPinsMap({ filter, onClearFilter }: { filter: PinFilter; onC
   }
 
   return (
-    <View style={styles.area}>
-      {extent && (
-        <PlacesMap
-          ref={map}
-          style={StyleSheet.absoluteFill}
-          {...{ markers, position }}
-          fit={roaming ? undefined : extent}
-          padding={PADDING}
-          onView={setView}
-          onGesture={() => setRoaming(true)}
-          onMarkerPress={pressMarker}
-          onPress={() => select(null)}
-        />
+    <>
+      {/* Above the map and not over it, where they would hide pins. */}
+      {(!online || locator.problem) && (
+        <Stack gap="xs" style={styles.notices}>
+          {!online && <Notice icon={WifiOff} text={t('map.offline')} />}
+          <LocationNotice locator={locator} />
+        </Stack>
       )}
-      <View pointerEvents="box-none" style={styles.over}>
-        <View pointerEvents="box-none" style={styles.top}>
-          <Stack gap="sm" fill pointerEvents="box-none" style={styles.notices}>
-            {!online && <Notice icon={WifiOff} title={t('map.offline.title')} text={t('map.offline.text')} />}
-            <LocationNotice locator={locator} />
+      <View style={styles.area}>
+        {extent && (
+          <PlacesMap
+            ref={map}
+            style={StyleSheet.absoluteFill}
+            {...{ markers, position }}
+            fit={roaming ? undefined : extent}
+            padding={PADDING}
+            onView={setView}
+            onGesture={() => setRoaming(true)}
+            onMarkerPress={pressMarker}
+            onPress={() => select(null)}
+          />
+        )}
+        {view && (
+          <Stack gap="sm" pointerEvents="box-none" style={styles.buttons}>
+            <LocateButton label={t('map.nearMe')} busy={locator.busy} onPress={nearMe} />
+            {!isEmpty && <ZoomButtons onZoom={zoom} />}
           </Stack>
-          {view && (
-            <Stack gap="sm" pointerEvents="box-none">
-              <LocateButton label={t('map.nearMe')} busy={locator.busy} onPress={nearMe} />
-              <ZoomButtons onZoom={zoom} />
-            </Stack>
-          )}
-        </View>
-        <View pointerEvents="box-none" style={styles.foot}>
-          {foot()}
+        )}
+        <View pointerEvents="box-none" style={styles.over}>
+          <View pointerEvents="box-none" style={styles.foot}>
+            {foot()}
+          </View>
         </View>
       </View>
       {listed && <PlacesSheet {...{ filter, position, ...listed }} onClose={() => setListed(undefined)} />}
-    </View>
+    </>
   );
 }

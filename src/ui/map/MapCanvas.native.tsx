@@ -1,11 +1,12 @@
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import NativeMap, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
+import NativeMap, { Marker, Polyline } from 'react-native-maps';
 import { useColours, useScheme } from '../theme';
-import { degreesAcross, viewOf, zoomShowing, type Size } from './camera';
+import { viewOf, type Size } from './camera';
 import { boxOf, layerOf, lookKey, MarkerShape } from './MarkerShape';
-import type { Camera, MapMarker, MapProps, Point } from './props';
+import type { Camera, MapMarker, MapProps } from './props';
 import { firstCamera, useSteering } from './steering';
+import { cameraOf, latLngOf, startingAt, steer } from './system-camera';
 
 /** The systems' maps go out no further than about this. */
 const FURTHEST = 2;
@@ -13,24 +14,6 @@ const FURTHEST = 2;
 const DRAWING_MS = 400;
 /** iOS reports a press on a marker as a press on the map too. */
 const SAME_PRESS_MS = 500;
-
-const latLngOf = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
-
-function regionOf(camera: Camera, size: Size): Region {
-  const { south, north } = viewOf(camera, size).bounds;
-  const { lat } = camera.centre;
-  return {
-    ...latLngOf(camera.centre),
-    latitudeDelta: Math.min(north - south, 2 * (90 - Math.abs(lat))),
-    longitudeDelta: degreesAcross(camera.zoom, size.width),
-  };
-}
-
-function cameraOf({ latitude, longitude, longitudeDelta }: Region, { width }: Size): Camera {
-  // Across the antimeridian, Android reports east less west, which is negative.
-  const degrees = longitudeDelta > 0 ? longitudeDelta : longitudeDelta + 360;
-  return { centre: { lat: latitude, lng: longitude }, zoom: zoomShowing(degrees, width) };
-}
 
 const NativeMarker = memo(
   function NativeMarker({ marker }: { marker: MapMarker }): ReactElement {
@@ -66,10 +49,13 @@ function SystemMap({ size, start, ...props }: MapProps & { size: Size; start: Ca
   const map = useRef<NativeMap>(null);
   const markerPressedAt = useRef(0);
   const [ready, setReady] = useState(false);
-  const [initialRegion] = useState(() => regionOf(start, size));
+  const [initial] = useState(() => startingAt(start, size));
 
-  useSteering(props, ready ? size : null, FURTHEST, (camera, ms) =>
-    map.current?.animateToRegion(regionOf(camera, size), ms),
+  useSteering(
+    props,
+    ready ? size : null,
+    FURTHEST,
+    (camera, ms) => map.current && steer(map.current, camera, size, ms),
   );
 
   return (
@@ -77,7 +63,7 @@ function SystemMap({ size, start, ...props }: MapProps & { size: Size; start: Ca
       ref={map}
       testID="map"
       style={StyleSheet.absoluteFill}
-      initialRegion={initialRegion}
+      {...initial}
       userInterfaceStyle={useScheme()}
       mapType={Platform.OS === 'ios' ? 'mutedStandard' : 'standard'}
       scrollEnabled={interactive}

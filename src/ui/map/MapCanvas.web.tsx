@@ -16,7 +16,7 @@ import { firstCamera, useSteering } from './steering';
 import { createMap, FURTHEST } from './web/create-map';
 import { Anchored, WebMarker } from './web/Markers';
 import { useStreetMap } from './web/street-map';
-import { NAMES, namesData, ROUTE, routeData, styleOf } from './web/style';
+import { MARKERS, markersData, NAMES, namesData, ROUTE, routeData, styleOf } from './web/style';
 
 /** While the map is being dragged, pins come into view this often. */
 const MOVING_VIEW_MS = 250;
@@ -88,6 +88,7 @@ export function MapCanvas(props: MapProps): ReactElement {
   useEffect(() => void map?.setStyle(styleOf(scheme, street)), [map, scheme, street]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
   useSourceData(map, NAMES, names, namesData);
+  useSourceData(map, MARKERS, markers, markersData);
   useSourceData(map, ROUTE, line, routeData);
   useSteering(props, map && size, FURTHEST, ({ centre, zoom }, duration) =>
     duration ? map?.flyTo({ center: centre, zoom, duration }) : map?.jumpTo({ center: centre, zoom }),

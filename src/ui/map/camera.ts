@@ -27,6 +27,9 @@ const yOf = (lat: number): number =>
   0.5 - Math.asinh(Math.tan((clamp(lat, -LAST_LATITUDE, LAST_LATITUDE) * Math.PI) / 180)) / (2 * Math.PI);
 const latOf = (y: number): number => (Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) * 180) / Math.PI;
 
+/** The latitude that a map draws half way between two others. */
+export const latBetween = (south: number, north: number): number => latOf((yOf(south) + yOf(north)) / 2);
+
 /** The shortest stretch of longitude that holds them all, which is the world less its widest gap. */
 function stretchOf(points: readonly Point[]): { west: number; degrees: number } {
   const lngs = points.map(({ lng }) => lng).sort((a, b) => a - b);

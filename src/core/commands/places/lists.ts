@@ -2,7 +2,7 @@ import { readCards, type Card } from '../../library/cards';
 import { newestFirst, type ItemQuery } from '../../library/filter';
 import type { Db } from '../../database/schema';
 import type { Point } from '../../model';
-import { remoteness } from '../../places/pins';
+import { readNearestIds } from '../../places/pins';
 
 export interface PlaceList {
   /** Of all that match, however few cards were asked for. */
@@ -16,7 +16,8 @@ export async function countOf(items: ItemQuery): Promise<number> {
 
 /** The first cards: the nearest to `from`, with the unpinned last, or with no `from` the newest. */
 export async function readPlaceList(db: Db, items: ItemQuery, from: Point | null, limit: number): Promise<PlaceList> {
-  const ordered = newestFirst(from ? items.orderBy(remoteness(from), (order) => order.nullsLast()) : items);
-  const ids = (await ordered.select('id').limit(limit).execute()).map(({ id }) => id);
+  const ids = from
+    ? await readNearestIds(db, items, from, limit)
+    : (await newestFirst(items).select('id').limit(limit).execute()).map(({ id }) => id);
   return { count: ids.length < limit ? ids.length : await countOf(items), cards: await readCards(db, ids) };
 }

@@ -1,12 +1,12 @@
 import { wrap, type Remote } from 'comlink';
-import { addProtocol, LngLat, MapLibreMap, setWorkerUrl } from 'maplibre-gl';
+import { addProtocol, LngLat, MapLibreMap, ScaleControl, setWorkerUrl } from 'maplibre-gl';
 import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import { clamp, LAST_LATITUDE } from '../camera';
 import type { Camera } from '../props';
 import type { CutTile } from './land.worker';
 import './map.css';
-import { dottedPaper } from './paper-style';
+import { paperImages } from './paper-style';
 
 /** Far enough out for a phone's width to hold the whole world. */
 export const FURTHEST = -1.3;
@@ -39,12 +39,12 @@ export function createMap(container: HTMLElement, { centre, zoom }: Camera, inte
       zoom: clamp(wanted, FURTHEST, CLOSEST),
     }),
   });
+  if (interactive) map.addControl(new ScaleControl({ maxWidth: 64 }));
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
   map.on('style.load', () => {
-    for (const scheme of ['light', 'dark'] as const)
-      if (!map.hasImage(`paper-dots-${scheme}`))
-        map.addImage(`paper-dots-${scheme}`, dottedPaper(scheme), { pixelRatio: 2 });
+    for (const [name, image] of Object.entries(paperImages()))
+      if (!map.hasImage(name)) map.addImage(name, image, { pixelRatio: 2 });
   });
   return map;
 }

@@ -13,7 +13,25 @@ type Atlas = Topology<{ land: GeometryCollection; countries: GeometryCollection 
 type Layers = Record<'land' | 'borders', GeoJSONVT>;
 
 const FIRST_FINE_ZOOM = 6;
+const FIRST_ROUNDED_ZOOM = 8;
 const CUTTING = { indexMaxZoom: 0, buffer: 256 };
+/** Well within the buffer, so that neighbouring tiles round a corner alike. */
+const LONGEST_CUT = 60;
+
+type Ring = [number, number][];
+
+/** Cuts a closed ring's corners off. Close up, the data's coast is a few straight lines. */
+function cutCorners(ring: Ring): Ring {
+  const cut = ring.slice(1).flatMap(([toX, toY], at): Ring => {
+    const [x, y] = ring[at] as Ring[number];
+    const share = Math.min(0.25, LONGEST_CUT / Math.hypot(toX - x, toY - y));
+    return [share, 1 - share].map((along) => [x + (toX - x) * along, y + (toY - y) * along]);
+  });
+  return [...cut, ...cut.slice(0, 1)];
+}
+
+const rounded = (ring: Ring): Ring =>
+  cutCorners(cutCorners(cutCorners(ring))).map(([x, y]) => [Math.round(x), Math.round(y)]);
 
 /** Antarctica's coast goes right round the world, and is closed through the pole. */
 function ringOf(positions: Position[]): Position[] {
@@ -48,8 +66,11 @@ async function cutTile(z: number, x: number, y: number): Promise<ArrayBuffer> {
     loaded.delete(url);
     throw error;
   });
-  const tiles = Object.entries(layers).map(([name, layer]) => [name, layer.getTile(z, x, y) ?? { features: [] }]);
-  return fromGeojsonVt(Object.fromEntries(tiles), { version: 2, extent: 4096 }).slice().buffer;
+  const land = (layers.land.getTile(z, x, y)?.features ?? []).map((shape) =>
+    z >= FIRST_ROUNDED_ZOOM && shape.type === 3 ? { ...shape, geometry: shape.geometry.map(rounded) } : shape,
+  );
+  const borders = layers.borders.getTile(z, x, y) ?? { features: [] };
+  return fromGeojsonVt({ land: { features: land }, borders }, { version: 2, extent: 4096 }).slice().buffer;
 }
 
 export type CutTile = typeof cutTile;

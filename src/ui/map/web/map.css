@@ -69,3 +69,14 @@
   color: inherit;
   text-decoration: underline;
 }
+
+.places-map .maplibregl-ctrl.maplibregl-ctrl-scale {
+  margin: 0 0 6px 12px;
+  border-width: 0 1px 1px;
+  border-color: var(--muted);
+  background: none;
+  color: var(--muted);
+  font:
+    9px / 13px system-ui,
+    sans-serif;
+}

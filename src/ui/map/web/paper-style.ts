@@ -4,11 +4,11 @@ import { colours } from '../../theme/colours';
 
 const PALETTES = {
   light: { sea: '#C9DCDC', shallows: '#B4CFD1', coast: '#93B0B1', land: '#F8F1E3', town: '#ECDCBD', rule: '#C9B896' },
-  dark: { sea: '#141D22', shallows: '#1D2E36', coast: '#3B525B', land: '#27221E', town: '#3A3027', rule: '#5C5042' },
+  dark: { sea: '#16262D', shallows: '#1F3640', coast: '#3F5C68', land: '#1B1714', town: '#30271E', rule: '#54493C' },
 };
 
 /** The coast is right to about a kilometre, so it fades between these zooms, before it could put a pin in the sea. */
-const COAST_FADES = [11.5, 13.5] as const;
+const COAST_FADES = [11, 13] as const;
 const LAST_TILE_ZOOM = 9;
 const DOT_SPACING = 44;
 
@@ -28,13 +28,21 @@ export const PAPER_SOURCES: StyleSpecification['sources'] = {
 };
 
 /** One square of a journal's dotted page, at two pixels to the point. */
-export function dottedPaper(scheme: Scheme): ImageData {
+function dottedPaper(scheme: Scheme): ImageData {
   const context = new OffscreenCanvas(DOT_SPACING, DOT_SPACING).getContext('2d') as OffscreenCanvasRenderingContext2D;
   context.fillStyle = PALETTES[scheme].rule;
   context.arc(DOT_SPACING / 2, DOT_SPACING / 2, 1.8, 0, 2 * Math.PI);
   context.fill();
   return context.getImageData(0, 0, DOT_SPACING, DOT_SPACING);
 }
+
+/** The pictures that the style names. */
+export const paperImages = (): Record<string, ImageData> => ({
+  'paper-dots-light': dottedPaper('light'),
+  'paper-dots-dark': dottedPaper('dark'),
+  'paper-pin-room': new ImageData(64, 80),
+  'paper-named-pin-room': new ImageData(160, 120),
+});
 
 function groundLayers(scheme: Scheme): LayerSpecification[] {
   const { sea, shallows, coast, land, town, rule } = PALETTES[scheme];
@@ -112,8 +120,8 @@ function nameLayers(scheme: Scheme): LayerSpecification[] {
         ...text,
         'text-font': ['system-ui', 'sans-serif'],
         'text-size': byZoom(10, 10.5, 15, 12.5),
-        'text-anchor': 'top',
-        'text-offset': [0, 0.6],
+        'text-variable-anchor': ['top', 'bottom', 'left', 'right'],
+        'text-radial-offset': 0.7,
       },
       paint,
     },
@@ -126,9 +134,17 @@ function nameLayers(scheme: Scheme): LayerSpecification[] {
         'text-font': ['Georgia', 'Noto Serif', 'serif'],
         'text-size': byZoom(2, 11, 8, 13, 13, 16),
         'text-letter-spacing': byZoom(6, 0.04, 12, 0.16),
-        'text-padding': 8,
+        'text-padding': 4,
+        'text-variable-anchor': ['center', 'top', 'bottom', 'left', 'right'],
       },
       paint,
+    },
+    // Markers are not part of the canvas. A blank picture under each keeps the names out from beneath it.
+    {
+      id: 'paper-marker-room',
+      type: 'symbol',
+      source: 'paper-markers',
+      layout: { 'icon-image': ['get', 'room'], 'icon-offset': ['get', 'offset'], 'icon-allow-overlap': true },
     },
   ];
 }

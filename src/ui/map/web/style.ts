@@ -2,21 +2,34 @@ import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import type { Scheme } from '../../theme';
 import { colours } from '../../theme/colours';
 import { unwrapped } from '../camera';
-import type { MapName, Point } from '../props';
+import { boxOf } from '../MarkerShape';
+import type { MapMarker, MapName, Point } from '../props';
 import { PAPER_SOURCES, paperLayers } from './paper-style';
 import type { StreetMap } from './street-map';
 
 export const NAMES = 'paper-names';
+export const MARKERS = 'paper-markers';
 export const ROUTE = 'paper-route';
 
-export const namesData = (names: readonly MapName[]): GeoJSON.GeoJSON => ({
+const pointsData = (points: readonly Point[]): GeoJSON.GeoJSON => ({
   type: 'FeatureCollection',
-  features: names.map(({ lat, lng, ...properties }) => ({
+  features: points.map(({ lat, lng, ...properties }) => ({
     type: 'Feature',
     properties,
     geometry: { type: 'Point', coordinates: [lng, lat] },
   })),
 });
+
+export const namesData: (names: readonly MapName[]) => GeoJSON.GeoJSON = pointsData;
+
+export const markersData = (markers: readonly MapMarker[]): GeoJSON.GeoJSON =>
+  pointsData(
+    markers.map((marker) => {
+      const { height, anchor } = boxOf(marker);
+      const room = marker.caption ? 'paper-named-pin-room' : 'paper-pin-room';
+      return { lat: marker.lat, lng: marker.lng, room, offset: [0, height / 2 - anchor] };
+    }),
+  );
 
 export const routeData = (line: readonly Point[]): GeoJSON.GeoJSON => ({
   type: 'MultiLineString',
@@ -47,6 +60,7 @@ export function styleOf(scheme: Scheme, { style: street, covers }: StreetMap): S
       ...street?.sources,
       ...PAPER_SOURCES,
       [NAMES]: { type: 'geojson', data: namesData([]) },
+      [MARKERS]: { type: 'geojson', data: markersData([]) },
       [ROUTE]: { type: 'geojson', data: routeData([]) },
     },
     layers: [
