@@ -63,7 +63,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  title: 'これまでの保存をまとめて',
+  title: '保存の引っ越し',
   text: 'ほかのアプリから書き出したファイルを選んでください。追加する前に、内容を確認できます。',
   choose: 'ファイルを選ぶ',
   another: '別のファイルを選ぶ',

@@ -68,6 +68,18 @@ export const Manifest = v.object({
   ),
 });
 
+/** What the AI suggested, and the user has not yet taken. */
+const Offers = v.partial(
+  v.object({
+    shopName: Line,
+    address: Line,
+    area: v.object({ name: Line, pin: Pin }),
+    genreId: Id,
+    tags: list(Line, MANY),
+    places: list(v.object({ shopName: v.nullable(Line), address: v.nullable(Line) }), MANY),
+  }),
+);
+
 const ItemRecord = v.object({
   id: Id,
   url: Link,
@@ -97,6 +109,7 @@ const ItemRecord = v.object({
   fetchProblem: v.nullable(v.pipe(v.string(), v.regex(/^[a-z-]{1,40}$/))),
   pendingFetch: v.nullable(v.object({ wanted: v.picklist(['page', 'cover']), imported: v.boolean() })),
   aiStatus: v.picklist(['none', 'done', 'failed']),
+  offers: v.nullable(Offers),
 });
 
 const WaitingRecord = v.object({

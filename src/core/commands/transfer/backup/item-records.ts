@@ -6,6 +6,7 @@ import type { Item } from '../../../library/item';
 import { insertItems } from '../../../library/items';
 import { addTaggings } from '../../../library/tags';
 import { linkIdentity } from '../../../links/identity';
+import { parseFindings, storedFindings } from '../../../organize/findings';
 import { newJob, type FetchJob } from '../../../saving/fetch-jobs';
 import type { ItemRecord } from '../../../transfer/backup/contract';
 import { byItem, readTagsOf } from '../by-item';
@@ -29,6 +30,7 @@ export async function recordsOf(db: Db, items: readonly Item[]): Promise<ItemRec
       pictures: imagesOf(item.id).map(({ url, name }) => ({ url, name })),
       cover: localThumbPath,
       pendingFetch: job ? { wanted: job.wanted, imported: job.priority === 1 } : null,
+      offers: findings === null ? null : parseFindings(findings),
       aiStatus: aiStatus === 'pending' ? 'none' : aiStatus,
     };
   });
@@ -49,13 +51,13 @@ export interface Renamed {
 }
 
 function itemOfRecord(record: ItemRecord, renamed: Renamed): Item {
-  const { identities, tags, pictures, cover, pendingFetch, genreId, ...fields } = record;
+  const { identities, tags, pictures, cover, pendingFetch, offers, genreId, ...fields } = record;
   const hasCover = cover !== null && pictures.some(({ name }) => name === cover);
   return {
     ...fields,
     genreId: renamed.genres.get(genreId ?? '') ?? null,
     localThumbPath: hasCover ? (renamed.pictures.get(cover) ?? null) : null,
-    findings: null,
+    findings: offers && storedFindings({ ...offers, genreId: renamed.genres.get(offers.genreId ?? '') }),
   };
 }
 

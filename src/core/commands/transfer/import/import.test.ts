@@ -184,14 +184,14 @@ describe('taking it back', () => {
     await device.add({ tags: ['mine'] });
     device.passDays(days);
     const before = await libraryOf(device);
-    expect(await bringIn(device, linksOf(1500), { watcher: cancellingAt(0.8) })).toBeNull();
+    expect(await bringIn(device, linksOf(3500), { watcher: cancellingAt(0.8) })).toBeNull();
     expect(await libraryOf(device)).toEqual(before);
   });
 
   it('leaves nothing when the disk fills up', async () => {
     const device = await startDevice();
-    const onProgress = (done: number) => device.failWrites(done > 1000 ? /^insert/ : null);
-    await expect(bringIn(device, linksOf(1500), { watcher: { cancelled: false, onProgress } })).rejects.toThrow('full');
+    const onProgress = (done: number) => device.failWrites(done > 2500 ? /^insert/ : null);
+    await expect(bringIn(device, linksOf(3500), { watcher: { cancelled: false, onProgress } })).rejects.toThrow('full');
     expect(await device.count()).toBe(0);
   });
 });

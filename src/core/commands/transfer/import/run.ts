@@ -11,7 +11,7 @@ import { readNewGenres } from './genres';
 import { undoImport, type ImportReceipt } from './undo';
 
 /** A commit waits for the disk, so it takes many. Meanwhile nothing else can read or save, so it takes no more. */
-const PER_COMMIT = 1000;
+const PER_COMMIT = 2500;
 /** What an interpreter gets through between two frames, or nearly. */
 const PER_STEP = 100;
 
@@ -46,11 +46,15 @@ async function admitAll(
   { pace, advance }: { pace: Pace; advance(count: number): void },
 ): Promise<void> {
   const genreIdOf = await genreFinder(core);
+  // In order, so that each commit adds to the end of the indexes on ids, and does not rewrite pages all over them.
+  const ids: string[] = [];
+  await pace.each(entries, () => ids.push(core.newId()));
+  ids.sort();
   for (const batch of chunksOf(entries, PER_COMMIT)) {
     await transact(core, 'free', async (transaction) => {
       const rules = { now: transaction.now, lists, genreIdOf, mayFlagToVisit: transaction.access.unlocked };
       for (const some of chunksOf(batch, PER_STEP)) {
-        const drafts = some.map((entry) => draftOf(entry, core.newId(), rules));
+        const drafts = some.map((entry, i) => draftOf(entry, ids[receipt.drafts.length + i] as string, rules));
         receipt.drafts.push(...drafts);
         receipt.saved += await admit(core, transaction, drafts);
         advance(some.length);

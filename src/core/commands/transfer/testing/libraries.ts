@@ -51,6 +51,7 @@ export async function fillWithEverything(device: Device) {
     },
     { edits: { note: 'Go early', eventDate: '2027-03-12', pin }, genre: 1, pictures: [new Uint8Array([4])] },
   ]);
+  await device.sql('update items set findings = ? where seq = 2', JSON.stringify({ shopName: 'Sora', tags: ['tea'] }));
   await bringIn(device, linksOf(33));
   device.passDays(31);
   await device.share('Later https://example.net/later');
