@@ -122,6 +122,13 @@ test('the order is optimised only when asked, and that can be undone', async ({ 
   await expect(stops(page)).toHaveText(['Aoi', 'Chaya', 'Bekko']);
 });
 
+test('the route has a numbered marker for each stop, on a map that can be enlarged', async ({ page }) => {
+  await makePlan(page);
+  await button(page, 'Enlarge the map').click();
+  for (const label of ['1. Aoi', '2. Bekko', '3. Chaya'])
+    await expect(page.getByRole('dialog').getByLabel(label)).toBeInViewport();
+});
+
 test('the picker offers what is near the stops first, and searches', async ({ page }) => {
   await makePlan(page, ['Aoi', 'Chaya']);
   await button(page, 'Add stops').click();

@@ -5,7 +5,7 @@ import { placeName } from '../../core/plans/place';
 import { useT } from '../../i18n';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { COLUMN, radius, space, useIsWide } from '../../ui/theme';
+import { COLUMN, space, useIsWide } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { useAct } from '../shared/act';
 import { RouteMap } from './RouteMap';
@@ -36,8 +36,6 @@ const styles = StyleSheet.create({
     padding: space.lg,
     paddingTop: space.xs,
   },
-  map: { height: 200, borderRadius: radius.md },
-  wideMap: { flex: 1, marginRight: space.lg, marginBottom: space.lg, borderRadius: radius.md },
   summary: { alignItems: 'baseline', marginTop: space.xs },
 });
 
@@ -63,9 +61,7 @@ export function PlanEditor({ stops, edits, onTick, children }: Props): ReactElem
   }
 
   const changes = edits && { reorder: edits.reorder, remove };
-  const map = (
-    <RouteMap stops={stops} interactive={wide} onStopPress={setOpenId} style={wide ? styles.wideMap : styles.map} />
-  );
+  const map = <RouteMap stops={stops} onStopPress={setOpenId} />;
 
   return (
     <Inline gap="none" fill style={styles.panes}>
