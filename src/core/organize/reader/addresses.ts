@@ -1,5 +1,5 @@
 import { LIMITS } from '../../model';
-import { PREFECTURES } from './words/areas';
+import { findAreaWords, PREFECTURES } from './words/areas';
 
 export interface Address {
   text: string;
@@ -15,7 +15,7 @@ const BLOCK = new RegExp(
   'g',
 );
 const COUNTER =
-  /^(?:[\d:%/~条選分円年月日時軒店位名人個枚本杯品種泊歳代回階周件つヶか泊万千度号線館]|\.\d|[a-z]{1,2}\b|出口|スポット)/;
+  /^(?:[\d:%~条選分円年月日時軒店位名人個枚本杯品種泊歳代回階周件つヶか泊万千度号線館]|[./]\d|[a-z]{1,2}\b|出口|スポット)/;
 const JAPANESE_RUN = /(?:[々ぁ-ー一-鿿]|\d{1,2}[条線]|(?<=[都道府県市区郡町村]) ){2,45} ?$/;
 const PREFECTURE = new RegExp(`(?:${PREFECTURES.join('|')})(?=.{1,9}[市区町村郡])`);
 const MUNICIPALITY = /(?:さいたま|つくば|いわき|ひたちなか|あきる野|ふじみ野|うるま|[々ァ-ヶ一-鿿]{1,7})[市区郡町村]/;
@@ -48,7 +48,7 @@ function japanese(text: string, stated: boolean): Span | null {
   return null;
 }
 
-const WORD = "[A-ZÀ-Ý][A-Za-zÀ-ÿ'’.-]{0,24}";
+const WORD = "[A-ZÀ-ÝĀ-Ž][A-Za-zÀ-ž'’.-]{0,24}";
 const STREET =
   'Street|St|Road|Rd|Avenue|Ave|Boulevard|Blvd|Lane|Ln|Drive|Dr|Way|Place|Pl|Square|Sq|Court|Ct|Terrace|Row|Yard|Mews|Parade|Crescent|Highway|Hwy|Parkway|Pkwy|Quay|Wharf|Alley|Plaza|Hill|Walk|Gardens|Grove|Circle|Pier|Broadway|Bowery';
 const LEADING_STREET =
@@ -59,10 +59,11 @@ const POSTCODE = '[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}\\b|[A-Z]{2} \\d{5}\\b';
 const WESTERN = new RegExp(
   [
     `${HOUSE},? (?:(?:${WORD}|\\d{1,3}(?:st|nd|rd|th)) ){1,4}(?:${STREET}|Soi|Route)\\b(?:\\.(?=,| [A-Z]{1,2}\\b)| \\d{1,3}(?=,))?`,
+    `^One (?:${WORD} ){1,2}(?:Street|Road|Avenue|Square|Plaza)(?=,)`,
     `${HOUSE} (?:Broadway|Bowery|(?:Route|Highway|Hwy) \\d{1,3})\\b`,
     `${HOUSE},? (?:bis )?(?:${LEADING_STREET})${STREET_NAME}`,
     `\\b(?:${LEADING_STREET})${STREET_NAME},? (?:No\\. ?)?\\d{1,4}[A-Za-z]?\\b`,
-    `(?:${WORD} (?=Str|Platz|Allee))?\\b(?=[A-Z])[A-Za-zäöüé]{0,20}(?:[sS]tra(?:ß|ss)e|[sS]tr\\.|gasse|[pP]latz|[aA]llee|weg|ufer|damm|straat|gracht|gade|gatan) \\d{1,4}[a-z]?\\b`,
+    `(?:${WORD} (?=Str|Platz|Allee))?\\b(?=[A-Z])[A-Za-zà-ÿ]{0,20}(?:[sS]tra(?:ß|ss)e|[sS]tr\\.|gasse|[pP]latz|[aA]llee|weg|ufer|damm|markt|straat|gracht|dijk|kade|plein|laan|gade|gatan|vägen|katu|gata) \\d{1,4}[a-z]?\\b`,
     `\\b\\d{1,2}(?:[- ][Cc]home)?[- ]\\d{1,2}-\\d{1,3},? ${WORD}(?=[, ])`,
     `${HOUSE},? ${WORD}(?: \\d{1,3}[a-z]{0,3})?(?:-ro|-daero|-gil|-?cho|-?machi)\\b(?: \\d{1,3}[a-z]{0,3}-gil)?`,
     `${HOUSE} ${WORD}(?:,? ${WORD}){0,5},? (?:${POSTCODE})`,
@@ -71,7 +72,7 @@ const WESTERN = new RegExp(
 );
 /** The town, state and postcode that follow a street. */
 const LOCALITY = new RegExp(
-  `^(?:,? (?!Open|Closed|Tel|Mon|Tue|Wed|Thu|Fri|Sat|Sun\\b|I\\b)(?:[A-ZÀ-Ý][\\wÀ-ÿō'’-]{0,24}|\\d[A-Z]{2}\\b|\\d[A-Z]\\d\\b|#\\d[\\d-]{0,6}|\\d{3,6}(?:-\\d{3,4})?\\b|upon|de)){0,10}`,
+  `^(?:(?:,? | - (?=[^,]{3,24}, ))(?!Open|Closed|Tel|Mon|Tue|Wed|Thu|Fri|Sat|Sun\\b|I\\b)(?:[A-ZÀ-ÝĀ-Ž][\\wÀ-ưẠ-ỹ'’-]{0,24}|\\d[A-Z]{2}\\b|\\d[A-Z]\\d\\b|#\\d[\\d-]{0,6}|\\d{3,6}(?:-\\d{3,4})?\\b|upon|de)){0,10}`,
 );
 
 function western(text: string): Span | null {
@@ -84,14 +85,39 @@ function western(text: string): Span | null {
 const KOREAN =
   /(?:(?:서울|부산|대구|인천|광주|대전|울산|경기|강원|제주|[충전경][남북청라상])[가-힣]{0,6} ?)?(?:[가-힣]{1,5}[시군구] ?){1,2}(?:[가-힣]{1,5}[읍면] )?[가-힣\d]{1,12}(?:로|길|동|가) ?(?:\d{1,3}[가-힣]?길 ?)?\d{1,4}(?:-\d{1,4})?(?:,? (?:지하 ?)?\d{1,2}층)?/;
 const CHINESE =
-  /[一-鿿]{2,3}[市縣县区區][一-鿿]{1,16}(?:路|街|道|巷|胡同)[一-鿿]{0,3}(?:\d{1,4}[段巷弄]){0,3}\d{1,4}(?:[-之]\d{1,3})?[號号](?:\d{1,2}[樓楼])?/;
+  /(?:[一-鿿]{2,3}[市縣县区區]|(?<![ぁ-鿿]))[一-鿿]{1,16}(?:路|街|道|巷|胡同)[一-鿿]{0,3}(?:\d{1,4}[段巷弄]){0,3}\d{1,4}(?:[-之]\d{1,3})?[號号](?:\d{1,2}[樓楼])?/;
 
 /** A beach or a viewpoint has no house number. */
 const UNNUMBERED = new RegExp(
   `(?:${PREFECTURES.join('|')})[ぁ-ヶ一-鿿]{1,7}[市区郡][々ぁ-ヶ一-鿿]{2,14}(?<![区])(?=$|[ )])`,
 );
+/** What follows an address that is only an example, or only near to something. */
+const NOT_MEANT = /^[」』"”]? ?(?:のよう|など|といった|付近|周辺|[あ辺]た?り)/;
 const ADDRESS_SHAPE =
   /^\d[\w/-]{0,8},? [A-ZÀ-ỹ]|[A-Za-z] \d{1,5}\w?(?:,|$)|, .{0,40}\d{4}|[市区町村郡區縣路시구].{0,20}\d|\d-\d/;
+
+const NUMBER_FIRST = /^(?:No\. ?)?\d{1,5}[A-Za-z]?(?:[-/]\d{1,4})? \p{Lu}(?!.* [a-z]{4})[^!?]{2,40}$/u;
+const NUMBER_LAST = /^\p{Lu}[^\d!? ]{2,24}(?: [^\d!? ]{1,24}){0,3} (?:No[.:] ?)?\d{1,4}[A-Za-z]?(?:\/\d{1,3})?$/u;
+const NOT_A_STREET =
+  /\b(?:day|week|part|episode|vol|top|stop|round|table|room|studio|pier|bar|caf[eé]|club|hotel|january|february|march|april|may|june|july|august|september|october|november|december) \d|\b(?:19|20)\d\d$|^\d+ (?:[A-Za-z]+ )?(?:best|top|hours|days|nights|things|places|min)/i;
+
+/** A street of a kind that we do not know, told by its number and the town after it. */
+function streetInTown(text: string, isMarked: boolean): Span | null {
+  const words = text.replace(/ ?[(|#\ud800-\udfff].*/, '');
+  const parts = words.length < 120 ? words.split(/, | [-–—|•·] /) : [];
+  const at = parts.findIndex((part) => (NUMBER_FIRST.test(part) || NUMBER_LAST.test(part)) && !NOT_A_STREET.test(part));
+  const [street, town] = [parts[at], parts[at + 1]];
+  if (!street || !town || !/^(?:\d{4,5} )?\p{Lu}/u.test(town)) return null;
+  const start = words.indexOf(street);
+  const isSure =
+    isMarked ||
+    /^\d{4}/.test(town) ||
+    /No[.:]/.test(street) ||
+    findAreaWords(words.slice(start + street.length)).length > 0;
+  const end = start + street.length;
+  const locality = LOCALITY.exec(words.slice(end))?.[0] ?? '';
+  return isSure && locality.startsWith(',') ? [start, end + locality.length] : null;
+}
 
 function span(match: RegExpExecArray | null): Span | null {
   return match && [match.index, match.index + match[0].length];
@@ -99,7 +125,7 @@ function span(match: RegExpExecArray | null): Span | null {
 
 /** The street address in a line. One that a label has `stated` to be an address needs only a rough shape. */
 export function findAddress(text: string, stated: boolean, pinned: boolean): Address | null {
-  if (!/\d|丁目/.test(text)) {
+  if (!/\d|丁目|One [A-Z]/.test(text)) {
     const rural = stated || pinned ? UNNUMBERED.exec(text) : null;
     return rural && { text: rural[0], before: text.slice(0, rural.index) };
   }
@@ -107,9 +133,13 @@ export function findAddress(text: string, stated: boolean, pinned: boolean): Add
     span(/[號号]/.test(text) ? CHINESE.exec(text) : null) ??
     japanese(text, stated) ??
     span(/[가-힣]/.test(text) ? KOREAN.exec(text) : null) ??
-    western(text);
+    western(text) ??
+    streetInTown(text, stated || pinned);
+  if (found && NOT_MEANT.test(text.slice(found[1]))) return null;
   if (found) return { text: text.slice(...found).slice(0, LIMITS.address), before: text.slice(0, found[0]) };
   const isAddress =
     stated && ADDRESS_SHAPE.test(text) && !/駅|徒歩|\bmin|station|http|@|\d(?:F|階)$|^\D*[A-Z]\d+\b\D*$/i.test(text);
-  return isAddress ? { text: text.replace(/ ?[(|#\ud800-\udfff].*/, '').slice(0, LIMITS.address), before: '' } : null;
+  return isAddress
+    ? { text: text.replace(/ ?(?:[(|#\ud800-\udfff]|\/ ?\D).*/, '').slice(0, LIMITS.address), before: '' }
+    : null;
 }

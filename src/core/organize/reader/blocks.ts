@@ -1,7 +1,17 @@
 import { isArea } from './areas';
 import { isEastAsian } from './cues';
 import type { Line } from './lines';
-import { HANDLE, isDescription, isGeneric, nameInLine, soundsLikeDish, soundsLikePlace } from './names';
+import {
+  asName,
+  HANDLE,
+  isDescription,
+  isGeneric,
+  isSentence,
+  nameInLine,
+  PROPER_NAME,
+  soundsLikeDish,
+  soundsLikePlace,
+} from './names';
 import { distinct, type Place } from './place';
 import { mentionedIn } from './prose';
 
@@ -14,15 +24,25 @@ export interface Block extends Place {
 
 const BLOCK_LINES = 8;
 const NOT_A_HEADING = /^(?:[@(¥$£€]|http|#.*#|[\d.,~/ -]+円?$)/;
+/** "Bring your own towel": only the first word has a capital. */
+const INSTRUCTION = /^[A-Z][a-z]+ (?!(?:in|on|at|near|by|of|and|the|d[aeiou]s?|del|l[ae]) [A-Z])[a-z]+ [a-z]/;
 const UNKNOWN_LABEL = /^(?:[A-Za-z]{3,12}|[ぁ-ヶ一-鿿]{2,5})(?: ?[:→▶▷]| - ) ?(?=\S)/;
 /** A name that follows its address, in a sentence or after a dash. */
 const NAME_BEHIND =
-  /^(?:にある([^、。!]{2,30}?)(?:さん|です|[へで](?![ぁ-ん])|に[行来伺泊]|[、。!]|$)|[の ]?([「『【][^」』】]{1,30}.)| [-–—|] ([A-ZÀ-Ý].{2,30})$)/;
+  /^(?:(?:にある|の(?=[^、。!]{1,14}(?:[店館園寺社台荘]|ホテル|カフェ)))([^、。!]{2,30}?)(?:さん|です|から|[へで](?![ぁ-ん])|に[行来伺泊]|[、。!]|$)|[の ]?([「『【][^」』】]{1,30}.)| [-–—|] ([A-ZÀ-Ý].{2,30})$)/;
 export const MAP_LINK =
   /maps\.app\.goo\.gl|goo\.gl\/maps|google\.[a-z.]{2,6}\/maps|maps\.apple|tabelog\.com|naver\.me|kko\.(?:to|kakao)|retty\.me|hotpepper\.jp|gnavi\.co|yelp\.(?:to|com)/;
 
+export const isPlainlyPlace = ({ shopName, address }: Place): boolean =>
+  address !== null || soundsLikePlace(shopName ?? '');
+
 function pinnedName({ text }: Line): string | null {
-  const name = nameInLine(text) ?? mentionedIn(`📍${text}`);
+  // Where line breaks are lost, a remark runs on after the name.
+  const head = text.replace(/ [^ ]*[ぁ-ん][^ ]*(?: #.*)?$/, (tail) =>
+    isSentence(tail.replace(/!| #.*/g, '')) ? '' : tail,
+  );
+  if (INSTRUCTION.test(head) && !soundsLikePlace(head.replace(/[,(#].*/, ''))) return null;
+  const name = nameInLine(head) ?? mentionedIn(`📍${text}`);
   if (!name || (isGeneric(name) && !soundsLikePlace(name))) return null;
   if (name.includes('・') && isArea(name.slice(0, name.indexOf('・')))) return null;
   // "Ancoats, Manchester" may be a district that we do not know.
@@ -56,6 +76,14 @@ function statedName(line: Line): string | null {
   return isPinned ? pinnedName(line) : null;
 }
 
+/** Where line breaks are lost, the name comes straight after the story's last sentence. */
+function trailingName(text: string): string | null {
+  const name = asName(/[.!?。\udc00-\udfff] ?([^.!?。\ud800-\udfff]{3,30})$/.exec(text)?.[1] ?? '');
+  return name && (soundsLikePlace(name) || PROPER_NAME.test(name)) && !isGeneric(name) && !isDescription(name)
+    ? name
+    : null;
+}
+
 /** The name that heads the block of details around a line. */
 function nameAbove(lines: Line[], at: number): string | null {
   const found: string[] = [];
@@ -68,7 +96,9 @@ function nameAbove(lines: Line[], at: number): string | null {
     if (!line.text || line.field || NOT_A_HEADING.test(line.text) || isArea(line.text)) continue;
     // In a block of labelled lines, this one has a label too, though not one that we know.
     const text = lines[at]?.field ? line.text.replace(UNKNOWN_LABEL, '') : line.text;
-    const name = text.length > 70 || /[a-z]{3}\. |。./.test(text) ? null : nameInLine(text);
+    const name =
+      (text.length > 70 || /[a-z]{3}\. |。./.test(text) ? null : nameInLine(text)) ??
+      (i === at - 1 ? trailingName(text) : null);
     if (!name) {
       if (found.length > 0) break;
       isPastStory ||= line.mark !== 'bullet';
@@ -90,6 +120,16 @@ function nameBelow(lines: Line[], at: number): string | null {
   return name && !isGeneric(name) && !/\d(?:F|階)/.test(name) ? name : null;
 }
 
+/** A pin that holds only an area may sit by the name, or by any remark at all, so the name must look like one. */
+function nameBesideArea(lines: Line[], at: number): string | null {
+  const looksNamed = (name: string | null, line?: Line): boolean =>
+    name !== null &&
+    (soundsLikePlace(name) || PROPER_NAME.test(name) || (line?.mark === 'bullet' && !isDescription(name)));
+  const [above, below] = [lines[at - 1]?.text ? nameAbove(lines, at) : null, nameBelow(lines, at)];
+  if (looksNamed(above, lines[at - 1])) return above;
+  return lines[at + 1]?.mark && (soundsLikePlace(below ?? '') || PROPER_NAME.test(below ?? '')) ? below : null;
+}
+
 /** A block with no address: a name over opening hours or directions, under a heading, or over a map's link. */
 export function unaddressedName(lines: Line[]): string | null {
   for (const [i, line] of lines.entries()) {
@@ -98,10 +138,9 @@ export function unaddressedName(lines: Line[]): string | null {
     const hasHours = line.field === 'detail' && /\d[:時]|定休|[ap]m\b/.test(line.text);
     let name: string | null = null;
     if (line.field === 'heading') name = nameBelow(lines, i);
+    else if (line.mark === 'pin' && !line.field && !isLink) name = nameBesideArea(lines, i);
     else if (isLink) name = nameInLine(line.text) ?? nameAbove(lines, i);
-    else if (isTight && (hasHours || line.field === 'access' || line.field === 'area' || line.mark === 'pin')) {
-      name = nameAbove(lines, i);
-    }
+    else if (isTight && (hasHours || line.field === 'access' || line.field === 'area')) name = nameAbove(lines, i);
     if (name && (isLink || (!isGeneric(name) && !soundsLikeDish(name)))) return name;
   }
   return null;

@@ -24,6 +24,16 @@ describe('a shop block', () => {
     ['Kissa Hoshi, 2-3-1 Jingumae, Shibuya, Tokyo', 'Kissa Hoshi', '2-3-1 Jingumae, Shibuya, Tokyo'],
     ['📍모퉁이 국수\n서울 마포구 동교로38길 27 1층', '모퉁이 국수', '서울 마포구 동교로38길 27 1층'],
     ['店名：老陈面馆\n地址：上海市静安区愚园路520号', '老陈面馆', '上海市静安区愚园路520号'],
+    ['Warm buns\n\nBageri Syd, Sønderbrogade 4, Copenhagen', 'Bageri Syd', 'Sønderbrogade 4, Copenhagen'],
+    ['Great soup\n\nU Lípy\n📍 Malé náměstí 3, Praha', 'U Lípy', 'Malé náměstí 3, Praha'],
+    ['強記燒臘\n📍九龍旺角花園街21號', '強記燒臘', '九龍旺角花園街21號'],
+    ["that brisket!! Uncle Ray's 📍 90 Pine St", "Uncle Ray's", '90 Pine St'],
+    ['Museum: Tin Toy Rooms\nAddress: 4 Kirk Lane, York', 'Tin Toy Rooms', '4 Kirk Lane, York'],
+    [
+      '― 串カツ 八千代 ―\n\n昼から満席でした。\n\n住所：大阪市西成区山王1-2-3',
+      '串カツ 八千代',
+      '大阪市西成区山王1-2-3',
+    ],
   ])('is read from %j', (caption, shopName, address) => {
     expect(read(caption).places).toEqual([{ shopName, address }]);
   });
@@ -51,6 +61,10 @@ describe('a name in prose', () => {
     ['クリームソーダが5色 #純喫茶 #神戸カフェ #喫茶ニューポート', '喫茶ニューポート'],
     ['Finally got a table at Saltbox in Margate. The mussels!', 'Saltbox'],
     ['We went to Kiln but the queue was mad, so ended up at Bramble for lamb.', 'Bramble'],
+    ['久しぶりにカレー大王行ったら辛さが増えてた', 'カレー大王'],
+    ['誕生日なので焼肉 うし松🥩 ハラミが最高', '焼肉 うし松'],
+    ['주말에 카페 모래시계에 다녀왔어요', '카페 모래시계'],
+    ['Took my two nieces to Pepper & Plum for pancakes', 'Pepper & Plum'],
   ])('is found in %j', (caption, name) => {
     expect(names(caption)).toEqual([name]);
   });
@@ -63,6 +77,13 @@ describe('a round-up', () => {
     ['「餃子の福来」＆「バー月光」ではしご酒', ['餃子の福来', 'バー月光']],
     ['cafes I study at 1) Moonbeam 2) Paper Cup 3) Ground Floor', ['Moonbeam', 'Paper Cup', 'Ground Floor']],
     ['Coffee at Little Fern, then pizza at Dough Boys.', ['Little Fern', 'Dough Boys']],
+    ['餃子の旅\n01:10 1軒目 餃子 満月\n06:30 2軒目 中華 宝楽', ['餃子 満月', '中華 宝楽']],
+    ['紅葉の名所2選\n一、楓林寺\n二、錦渓園', ['楓林寺', '錦渓園']],
+    ['taco crawl stop 1: El Faro stop 2: Casa Lupe', ['El Faro', 'Casa Lupe']],
+    [
+      'Our Ghent itinerary\n0:00 Intro\n1:00 Gravenhof\n3:00 Oude Kaai\n5:00 Sint Joris\n7:00 Final thoughts',
+      ['Gravenhof', 'Oude Kaai', 'Sint Joris'],
+    ],
   ])('lists the places of %j', (caption, expected) => {
     expect(names(caption)).toEqual(expected);
   });
@@ -83,9 +104,27 @@ describe('a post with no place', () => {
     ['📍ソファの上\n本日も店長は寝ています #猫のいる暮らし', 'Animals'],
     ['今日のコーデ\npants: @somebrand\n渋谷で撮影', 'Fashion'],
     ['My morning routine. Fan mail: 120 Main Street, Austin, TX 78701', 'Other'],
+    ['My Corner Bakery style scones: cold butter, flour, a hot oven. Whisk, then bake.', 'Cooking'],
+    ['白菜と豚バラを重ねて、ポン酢で。', 'Cooking'],
+    ['Sunday lunch at Grandma’s, two puddings', 'Food'],
+    ['Staying at the Shoebox Palace Hotel tonight #catsofinstagram #kitten', 'Animals'],
+    ['Hiking rules\n📍 Start before the heat\n📍 No cotton on wet days', 'Travel'],
+    ['What our trip cost\nFlights: $400\nHarbour Cruise: $60\nCity Museum: $12', 'Travel'],
+    ['Merino sweater in four colours, knitted in small runs and sent in paper. Oakwool, 5 Mill Road, Leeds', 'Fashion'],
+    ['Welcome to Maple Bakery, my new Minecraft build', 'Other'],
     ['', 'Other'],
   ])('%j has only a genre', (caption, genre) => {
     expect(read(caption)).toMatchObject({ genre, places: [], area: null });
+  });
+});
+
+describe('the genre of a place', () => {
+  it.each([
+    ['📍Trattoria del Gatto\nVia Roma 4, Torino', 'Food'],
+    ['New loafers\n📍Heel & Toe\n12 Duck Lane, Bath', 'Fashion'],
+    ['📍古書 みみずく\n京都市左京区田中門前町5-1', 'Other'],
+  ])('in %j is %s, whatever its name and street are called after', (caption, genre) => {
+    expect(read(caption).genre).toBe(genre);
   });
 });
 

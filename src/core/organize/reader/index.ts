@@ -1,9 +1,11 @@
 import type { BuiltInGenre } from '../../model';
 import { readArea } from './areas';
 import { withoutAsides } from './asides';
+import { isPlainlyPlace, readBlocks } from './blocks';
 import { captionOf } from './caption';
-import { readGenre } from './genre';
-import { linesOf } from './lines';
+import { genreOfPlaces, genreOfWords, genreWithoutPlace, hasRivalSubject, weighTopics } from './genre';
+import { linesOf, type Line } from './lines';
+import { LINK } from './names';
 import type { Place } from './place';
 import { readPlaces } from './places';
 import { hashtagsOf, readTags } from './tags';
@@ -18,17 +20,31 @@ export interface PostReading {
   area: string | null;
 }
 
+const namesOf = (places: Place[]): string[] => places.flatMap((place) => place.shopName ?? []);
+
+/** The text without its links and addresses: Duck Lane says nothing of ducks. */
+const subjectOf = (text: string, lines: Line[]): string =>
+  lines.reduce((rest, { address }) => (address ? rest.replace(address.text, ' ') : rest), text.replace(LINK, ' '));
+
 /** What a post is about and where, from its words alone. */
 export function readPost(post: { title: string; description: string; note: string }): PostReading {
   const caption = captionOf(post);
   const lines = withoutAsides(linesOf(caption.text));
   const hashtags = hashtagsOf(caption.text);
-  const words = findTopicWords(caption.text.replace(/https?:\/\/\S+/g, ' '));
+  const words = findTopicWords(subjectOf(caption.text, lines));
+  const evidence = weighTopics(caption, words);
 
-  const hasAddress = lines.some((line) => line.address);
-  const found = readPlaces({ ...caption, lines, hashtags }, readGenre(caption, words, hasAddress ? [] : null));
-  const names = found.flatMap((place) => place.shopName ?? []);
-  const genre = readGenre(caption, words, found.length > 0 ? names : null);
+  const blocks = readBlocks(lines);
+  const stated = blocks.filter(isPlainlyPlace);
+  const expected = stated.length > 0 ? genreOfPlaces(evidence, namesOf(stated)) : genreOfWords(evidence);
+  const found = readPlaces(
+    { ...caption, lines, hashtags },
+    blocks,
+    expected,
+    stated.length === 0 && hasRivalSubject(evidence),
+  );
+  const names = namesOf(found);
+  const genre = found.length > 0 ? genreOfPlaces(evidence, names) : genreWithoutPlace(evidence);
   return {
     genre,
     tags: readTags(hashtags, words, genre, names),

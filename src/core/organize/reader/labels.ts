@@ -1,4 +1,5 @@
 import { wordsOf } from './words/lexicon';
+import { findTopicWords } from './words/topics';
 
 /**
  * What a labelled line holds. A `location` may be a name, an address or an area. A `heading` opens a shop block, and
@@ -8,10 +9,10 @@ export type Field = 'name' | 'address' | 'location' | 'area' | 'access' | 'detai
 
 const LABELS: Record<Field, string> = {
   name: `店名 店舗名 お店 店 店舗 お店の名前 お店名 屋号 名称 施設名 施設 宿名 宿 宿泊先 ホテル名 スポット名 スポット ショップ名 ショップ カフェ名 会場
-    name shop shop_name store store_name restaurant restaurant_name cafe café venue hotel bar bakery spot who nom nombre nome lugar local ร้าน ชื่อร้าน quán tên_quán nama
-    상호 상호명 가게 가게명 가게이름 매장명 이름 店家 店家名稱 名稱 餐廳 餐厅`,
-  address: `住所 所在地 店舗住所 アドレス address addr add adresse dirección indirizzo endereço morada anschrift alamat địa_chỉ ที่อยู่ พิกัด 주소 地址`,
-  location: `場所 ところ ロケーション 撮影地 撮影場所 location where wo où dónde dove lieu place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,
+    name shop shop_name store store_name restaurant restaurant_name cafe café venue studio salon hotel bar bakery spot who nom nombre nome lugar local ร้าน ชื่อร้าน quán tên_quán nama
+    숙소 숙소명 카페명 식당명 상호 상호명 가게 가게명 가게이름 매장명 이름 店家 店家名稱 名稱 餐廳 餐厅`,
+  address: `住所 所在地 鎮座地 店舗住所 アドレス address addr addy add adresse dirección indirizzo endereço morada anschrift alamat địa_chỉ ที่อยู่ พิกัด 주소 地址`,
+  location: `場所 ばしょ ところ ロケーション 撮影地 撮影場所 location where wo où dónde dove lieu place find_us find_us_at find_it find_them 위치 장소 地點 地点 位置`,
   area: `エリア 地域 area neighbourhood neighborhood district`,
   access: `アクセス 最寄り駅 最寄駅 最寄り 最寄 交通 交通手段 行き方 access station nearest_station nearest_tube tube subway metro getting_there 교통`,
   detail: `営業時間 営業日 営業 時間 定休日 定休 休み 休業日 休館日 開館時間 拝観時間 電話 電話番号 予約 予算 料金 価格 値段 入場料 入館料 拝観料 駐車場 席数 座席 席 支払い
@@ -29,11 +30,11 @@ const FIELDS = new Map(
 
 /** Where a label starts in the middle of a line. */
 export const LABEL_AHEAD =
-  /(?<=[^\n【《[])(?:(?<= )(?=(?:店名|住所|所在地|アクセス|営業時間|定休日) )|(?=[【《[](?:店名|住所|所在地|場所|アクセス|営業時間|定休日)[】》\]])|(?<![舗店お寄])(?=(?:店名|住所|所在地|場所|アクセス|最寄り?駅|営業時間|定休日|電話(?:番号)?|주소|영업시간|地址|\b(?:Address|Location|Where|(?<!g )Hours|TEL|Tel)) ?:))/g;
+  /(?<=[^\n【《[])(?:(?<= )(?=(?:店名|住所|所在地|アクセス|営業時間|定休日) )|(?=[【《[](?:店名|住所|所在地|場所|アクセス|営業時間|定休日)[】》\]])|(?<![舗店お寄])(?=(?:店名|住所|所在地|場所|アクセス|最寄り?駅|営業時間|定休日|電話(?:番号)?|주소|영업시간|地址|\b(?:[Aa]ddress|[Ll]ocation|Where|(?<!g )Hours|TEL|Tel)|(?<=[^\w' ] )(?:[Ss]pot|[Nn]ame|[Rr]estaurant|[Vv]enue|[Ss]hop|[Pp]lace|[Hh]otel|where)) ?(?:[:→▶▷➡⇒|]|👉)))/g;
 
 const WRAPPED = /^[【《〈〖〔[(<「『] ?([^〕】》〉〗\])>」』]{1,24})[〕】》〉〗\])>」』] ?:?/;
 const BEFORE_SIGN =
-  /^([\p{L}\p{M} ]{1,24})(?:[^\p{L}\p{M}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[?→▶▷▸►⇒⇨➡➤☞>|/—–=]|\.{3}|- ))/u;
+  /^([\p{L}\p{M} ]{1,24})(?:[^\p{L}\p{M}\p{N}]{0,4}$|[^\p{L}\p{N}:]{0,3}(?::(?!\/)|[?→▶▷▸►⇒⇨➡➝➔➜➤☞>|/—–=]|👉|\.{3}|- ))/u;
 /** Only the labels of spaceless scripts are clear with no colon: "Shop now" has none. */
 const BEFORE_SPACE =
   /^([\u3041-\u9fff\uac00-\ud7a3]{2,8}|[A-Z]{3,8}(?! [A-Z]{2})|[A-Za-z]{3,8}(?= .{0,12}[ぁ-ヶ一-鿿]))(?=[^\p{L}\p{N}]|\d)/u;
@@ -46,19 +47,28 @@ const ENDINGS: [RegExp, Field][] = [
   [/^旧|移転前|^(?:old|former|previous) /, 'aside'],
   [/^[^の]{1,4}(?:住所|所在地)$|^(?:new|full|street) address$/, 'address'],
   [
-    /^(?:[^の]{1,6}(?:店名|[園館場]名)|(?:購入|訪問|利用|取材|撮影|紹介)(?:した)?(?:お?店舗?|先|協力)|[行泊].{0,3}た(?:お店|宿|ところ)|民宿|旅館|ホテル|カフェ|飯店|the (?:spot|place)|stayed at|stay|where (?:we|i|to) \w+)$/,
+    /^(?:[^の]{1,6}(?:店名|[園館場]名)|(?:購入|訪問|利用|取材|撮影|紹介)(?:した)?(?:お?店舗?|先|協力)|[行泊].{0,3}た(?:お店|宿|ところ)|民宿|旅館|ホテル|カフェ|飯店|the (?:spot|place)|name of .*|stayed at|stay|where (?:we|i|to) \w+)$/,
     'name',
   ],
-  [/(?:時間|料金|[料代費價价])$|^(?:close|time|entry|tickets?|vibe|tip|wait)$/, 'detail'],
+  [/^\S{0,4}(?:時間|料金|[料代費價价])$|^(?:close|time|entry|tickets?|vibe|tip|wait)$/, 'detail'],
 ];
+
+/** Any kind of place can label a name: "Museum: …". */
+function madeUpLabel(label: string, value: string): Field | undefined {
+  const [kind] = findTopicWords(label);
+  const isKind = kind?.word === label && kind.meaning.role === 'venue' && /^\p{L}/u.test(value);
+  return ENDINGS.find(([end]) => end.test(label))?.[1] ?? (isKind ? 'name' : undefined);
+}
 
 export function readLabel(text: string): { field: Field; value: string } | null {
   for (const form of [WRAPPED, BEFORE_SIGN, BEFORE_SPACE]) {
     const match = form.exec(text);
     const label = match?.[1]?.trim().toLowerCase();
     if (!match || !label) continue;
-    const field = FIELDS.get(label) ?? (form === BEFORE_SPACE ? null : ENDINGS.find(([end]) => end.test(label))?.[1]);
     const value = text.slice(match[0].length).trim();
+    const field =
+      FIELDS.get(label) ??
+      (form === BEFORE_SPACE ? null : madeUpLabel(label, text.charAt(match[0].length - 1) === ':' ? value : ''));
     if (!field) continue;
     // "ホテル" and "Café" open names as well as label them, so they need a sign and a value.
     const isWeak = form === BEFORE_SPACE || (form === BEFORE_SIGN && !value && !text.includes(':'));

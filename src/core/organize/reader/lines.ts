@@ -19,14 +19,18 @@ const MAX_LINE = 400;
 
 const PIN = /📍|📌|🏠|🏡|🏪|🏨|🏢|🗺/;
 const SIGN_AHEAD = /(?<=[\p{L}\p{N}.!?)」』】] ?|\p{So} )(?=📍|📌|🏠|🚃|🚉|⏰|🕐|☎|📞)/gu;
+const STOP_AHEAD = / (?=(?:stop|spot) ?#?\d:)/gi;
 const TRAVEL_SIGN = /🚃|🚉|🚇|🚊|🚋|🚶/;
 const DETAIL_SIGN = /⏰|⌚|\ud83d[\udd50-\udd67]|☎|📞|💰|💴|🈺|🗓|📅|🅿/;
 const DECORATION = /^(?:[^\p{L}\p{N}@#「『【《〈〖〔[("“<〒¥$£€]|ー)+/u;
 const NUMBER =
-  /^(?:(?:no\.? ?|#|spot ?|stop ?)\d{1,2}\b[.:)]?|[[(【<]第?\d{1,2}(?:位|[軒件店]目)?[\])】>]|(?:slides?|pics?|photos?) ?\d[\d,&-]{0,5}[.:)]?|(?:\d{1,2}[,、・~〜-]){0,3}第?\d{1,2}(?:位|[軒件店つ枚]目|店舗目|[ヶか]所目)[はの]?|\d{1,2}(?:[.)、:/|](?!\d)|\. | [-–—|] )|0\d )/i;
-const TIME = /^\(?(?:\d{1,2}:)?\d{1,2}:\d\d\)?(?! ?(?:[-~〜–] ?\d|[ap]m\b|:|\d))/i;
+  /^(?:(?:no\.? ?|#|(?:spot|stop|shop)\.? ?|その)\d{1,2}(?!\d)[.:)]?|[[(【<]第?\d{1,2}(?:位|[軒件店]目)?[\])】>]|(?:slides?|pics?|photos?) ?\d[\d,&-]{0,5}[.:)]?|(?:\d{1,2}[,、・~〜-]){0,3}第?\d{1,2}(?:位|[軒件店つ枚]目|店舗目|[ヶか]所目)[はの]?|\d{1,2}(?:[.)、:/|](?!\d)|\. | [-–—|] )|0\d |[一二三四五六七八九十]、|\d{1,2}\/\d{1,2}(?:\(.\))? (?=[ぁ-鿿]))/i;
+const TIME =
+  /^[([]?(?:(?:\d{1,2}:)?\d{1,2}:\d\d(?: ?[ap]m\b)?|\d{1,2} ?[ap]m\b)[)\]]?(?!\d|:\d| ?(?:[-~〜–ー]|to|から) ?翌?\d| ?[ap]m\b)/i;
 const OPENING_HOURS =
   /\d(?::\d\d|時半?| ?[ap]m) ?(?:[-~〜–ー]|to|から) ?翌?\d|^0\d{1,3}-\d{2,4}-\d{4}$|定休|^(?:open|closed)\b/i;
+/** A line of a budget or a menu. */
+const ONLY_PRICE = /^[^,(]{1,40}: ?(?:[$£€¥][\d,.]+|[\d,]+円)$/;
 const DIRECTIONS =
   /徒歩 ?約?\d|駅.{0,12}(?:徒歩|直結|すぐ|\d分)|\bmin(?:ute)?s?'? (?:walk|from)\b|\S\S駅$|\S\S Station$|번 출구/;
 
@@ -43,9 +47,9 @@ function breakNumbered(line: string): string {
 }
 
 function pieces(line: string): string[] {
-  let broken = breakNumbered(line);
+  let broken = breakNumbered(line).replace(STOP_AHEAD, '\n');
   if (/[\ud83c\ud83d⏰☎]/.test(broken)) broken = broken.replace(SIGN_AHEAD, '\n');
-  if (/[:】》\]]|住所|所在地/.test(broken)) broken = broken.replace(LABEL_AHEAD, '\n');
+  if (/[:】》\]]|住所|所在地|店名|場所/.test(broken)) broken = broken.replace(LABEL_AHEAD, '\n');
   return broken
     .split('\n')
     .flatMap((piece) => (piece.length > MAX_LINE ? piece.split(/(?<=。|[a-z]{3}[.!?] )/) : piece))
@@ -59,7 +63,7 @@ function readLine(written: string): Line {
   let mark: Mark = signs.trim() ? 'bullet' : null;
   if (PIN.test(signs)) mark = 'pin';
   if (counter) {
-    mark = /:\d/.test(counter[0]) ? 'time' : 'number';
+    mark = TIME.test(text) ? 'time' : 'number';
     signs = '';
     text = text.slice(counter[0].length).replace(DECORATION, '').replace(NUMBER, '').replace(DECORATION, '');
   }
@@ -70,7 +74,8 @@ function readLine(written: string): Line {
     field === 'detail' ? null : findAddress(text, field === 'address' || field === 'location', mark === 'pin');
   if (!field && !address && !counter && text.length < 60 && !/[「『。]/.test(text)) {
     if (TRAVEL_SIGN.test(signs) || (DIRECTIONS.test(text) && !/.[(,]|さん|ました/.test(text))) field = 'access';
-    else if (DETAIL_SIGN.test(signs) || (mark !== 'pin' && OPENING_HOURS.test(text))) field = 'detail';
+    else if (DETAIL_SIGN.test(signs) || ONLY_PRICE.test(text) || (mark !== 'pin' && OPENING_HOURS.test(text)))
+      field = 'detail';
   }
   return { text, mark, bullet: signs.trim(), field, address };
 }

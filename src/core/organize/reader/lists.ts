@@ -20,6 +20,10 @@ const MAX_ENTRIES = 30;
 const ERRAND =
   /^[A-Za-z -]{3,20} at (?=[A-Z])|(?<=..)(?:で|にて|を|へ|に到着)(?:[^ぁ-ん].*|お.+|ひと.+)?$| (?:for|to) [a-z].*/;
 
+/** A part of a video or of a day that is not a stop. */
+const CHAPTER =
+  /^(?:intro(?:duction)?|outro|opening|ending|final|recap|summary|conclusion|verdict|overview|arriv(?:al|ing)|getting|how|what|where|why|when|our|my|is it|check(?:ing)?[- ](?:in|out)|room tour|budget|costs?|prices?|tips)\b|^(?:オープニング|エンディング|はじめに|まとめ|おまけ|出発|到着|移動|集合|解散|帰宅|起床|就寝)/i;
+
 /** The kind of list that a line could be an entry of. */
 function listOf({ text, mark, bullet, field, address }: Line, above?: Line, below?: Line): string | null {
   if (!text) return null;
@@ -34,7 +38,7 @@ function listOf({ text, mark, bullet, field, address }: Line, above?: Line, belo
 
 function entryName({ text, address, mark }: Line): string | null {
   const words = (address?.before ?? text).replace(
-    /^\d{1,2}(?:[軒件]目|位)|^(?:(?:[Ff]or|[Bb]est|[Ii]f) [^:→]{2,30}|ランチ|ディナー|おやつ|朝食?|昼食?|夜|夕食|カフェ|宿|[A-Za-z]+(?<=fast|unch|inner|offee|rinks|essert)) ?[:→] ?/,
+    /^\d{1,2}(?:[軒件]目|位)|^(?:(?:[Ff]or|[Bb]est|[Ii]f) [^:→]{2,30}|\w+(?: [a-z]+){1,3}(?=: [A-Z])|[左右上下]|ランチ|ディナー|おやつ|朝食?|昼食?|夜|夕食|カフェ|宿|[A-Za-z]+(?<=fast|unch|inner|offee|rinks|essert)) ?[:→] ?/,
     '',
   );
   const name =
@@ -63,7 +67,8 @@ export function listsOf(lines: Line[], isHeading: (text: string) => boolean): Li
   const starts = new Map<string, number[]>();
   for (const [at, line] of lines.entries()) {
     const kind = listOf(line, lines[at - 1], lines[at + 1]);
-    if (!kind || (line.mark !== 'number' && isHeading(line.text))) continue;
+    if (!kind || (kind === 'time' && CHAPTER.test(line.text)) || (line.mark !== 'number' && isHeading(line.text)))
+      continue;
     const list = starts.get(kind) ?? [];
     if (list.length < MAX_ENTRIES) starts.set(kind, [...list, at]);
   }

@@ -1,91 +1,67 @@
 import type { BuiltInGenre } from '../../model';
-import { readBlocks, unaddressedName, type Block } from './blocks';
-import { guessName, ownName, type Post } from './guesses';
-import { isGeneric, nameInLine, nameKey, soundsLikePlace } from './names';
+import { isPlainlyPlace, type Block } from './blocks';
+import { likeliestName, listedName, NOT_GOING_OUT, unmistakableName } from './choice';
+import type { Post } from './guesses';
 import type { Place } from './place';
-import { bestMention, CERTAIN, readMentions, type Mention } from './prose';
+import { CERTAIN, readMentions, type Mention } from './prose';
 import { readRoundUp } from './roundups';
+import { findAreaWords } from './words/areas';
+import { findTopicWords, isMakeBelieve } from './words/topics';
 
 const MAX_PLACES = 30;
-const LISTING_SITE =
-  /[-|[【・·] ?(?:食べログ|ぐるなび|ホットペッパー|Retty|楽天トラベル|じゃらん|一休|Tabelog|Yelp|Tripadvisor|OpenTable|Booking\.com|Google (?:Maps|マップ)|Apple Maps)/i;
-const NOT_GOING_OUT =
-  /コンビニ|セブン|ローソン|ファミマ|スーパーで|お取り寄せ|通販|カルディ|コストコ|無印|再現|\b(?:supermarket|grocery|trader joe|aldi|costco|amazon|copycat|online only|(?:worldwide|free) shipping)/i;
 const ABOUT_SHOPS =
-  /屋|ショップ|店|動物園|水族館|カフェ|スポット|会える|場所|\b(?:shops|stores|places|spots|caf[eé]s|zoos|aquariums|markets|where to)\b/i;
-const A_SHOP =
-  /お店|古着屋|専門店|セレクトショップ|\b(?:a|best|little|this|favou?rite) (?:\w+ )?(?:shop|store|boutique)\b/;
-const FICTION =
-  /架空|(?:ドラマ|映画|小説|漫画|アニメ)[「『]|読了|連作|第\d+話|あつ森|どうぶつの森|マイクラ|ミニチュア|\b(?:fictional|novel|minecraft|animal crossing|the sims|stardew|lego|miniature)\b/i;
-
+  /屋|ショップ|店|動物園|水族館|カフェ|スポット|会える|場所|\b(?:shops|stores|boutiques|places|spots|caf[eé]s|zoos|aquariums|farms|sanctuaries|markets|crawl|where (?:to|I))\b/i;
+const INVITATION =
+  /営業|開店|オープン|お越し|お待ち|行っ|来[てま店]|にある|会場|\b(?:open|visit|come|find|join|see you|pop.?up|hours|walk|located|went|stop by)/i;
+const FICTION = /(?:ドラマ|映画|小説|漫画|アニメ)[「『]|第\d+話/;
 const ON_LOCATION = /ロケ地|聖地|モデルにな|filming location/i;
-const PROPER_NAME = /^[A-Z]\S*(?: [^a-z]\S*)+$/;
 
-function listedName({ title }: Post): string | null {
-  return LISTING_SITE.test(title)
-    ? nameInLine(title.replace(/の(?:ご予約|予約|口コミ|メニュー|写真|地図).*/, ''))
-    : null;
-}
-
-/** The name in a post that is known to be about a place, from the surest sign down. */
-function likeliestName(post: Post, block: Block | undefined, mentions: Mention[]): string | null {
-  if (block?.isStated) return block.shopName;
-  const hasAddress = Boolean(block?.address);
-  const heading = block?.shopName ?? (hasAddress ? null : unaddressedName(post.lines));
-  if (heading && soundsLikePlace(heading) && !isGeneric(heading)) return heading;
-  const mention = bestMention(mentions);
-  const beatsHeading =
-    mention &&
-    mention.score >= CERTAIN &&
-    !block?.isSetApart &&
-    !nameKey(heading ?? '').includes(nameKey(mention.name));
+/** A song or a print may be called "Night Café": something beside the name must speak of going out. */
+function isBorneOut(name: string, { text, lines }: Post, mentions: Mention[]): boolean {
+  const rest = text.split(name).join(' ');
   return (
-    ownName(post, hasAddress) ??
-    (beatsHeading ? mention.name : heading) ??
-    mention?.name ??
-    guessName(post, mentions, hasAddress)
+    lines.some((line) => line.field) ||
+    mentions.some((mention) => mention.name === name && mention.score > CERTAIN - 1) ||
+    findAreaWords(rest).length > 0 ||
+    findTopicWords(name).some(({ meaning }) => meaning.topic === 'dish') ||
+    findTopicWords(rest).some(({ meaning }) => meaning.topic !== 'other')
   );
 }
 
-/** The name in a post about a pet, an outfit or anything else, where a pin or a name is seldom a place to go. */
-function unmistakableName(
-  post: Post,
-  block: Block | undefined,
-  mentions: Mention[],
-  genre: BuiltInGenre,
-): string | null {
-  const stated = block?.shopName;
-  const isLabelled = post.lines.some((line) => line.field === 'name' && line.text);
-  if (stated && (isLabelled || soundsLikePlace(stated) || PROPER_NAME.test(stated))) return stated;
-  if (NOT_GOING_OUT.test(post.text)) return null;
-  const { name = '', score = 0 } = bestMention(mentions) ?? {};
-  const isVisited = A_SHOP.test(post.text) || (genre === 'Animals' && PROPER_NAME.test(name));
-  const least = isVisited || (genre === 'Animals' && /(?:動物園|水族[館園]|牧場)$/.test(name)) ? CERTAIN - 1 : CERTAIN;
-  if (score >= least && (isVisited || soundsLikePlace(name))) return name;
-  return [ownName(post, false), unaddressedName(post.lines)].find((other) => other && soundsLikePlace(other)) ?? null;
-}
+/** An address deep in a paragraph that invites no one is a company's, as on the page of a product. */
+const isSmallPrint = ({ lines, text }: Post): boolean =>
+  !INVITATION.test(text) &&
+  lines.every(({ address, field, mark }) => !address || (!field && !mark && address.before.length > 50));
 
-/** `genre` is that of the words alone. The less a genre has to do with going out, the more a name needs to count. */
-export function readPlaces(post: Post, genre: BuiltInGenre): Place[] {
+/**
+ * The less a post's `genre` has to do with going out, the more a name needs to count. So too where it `isInDoubt`:
+ * a cook names the restaurant that a dish comes from, and a pet's owner jokes about hotels.
+ */
+export function readPlaces(post: Post, blocks: Block[], genre: BuiltInGenre, isInDoubt: boolean): Place[] {
   const { lines, text } = post;
-  const blocks = readBlocks(lines);
   const hasAddress = blocks.some((block) => block.address);
-  if (!hasAddress && (genre === 'Cooking' || (FICTION.test(text) && !ON_LOCATION.test(text)))) return [];
+  const isStated = genre === 'Other' ? blocks.some(isPlainlyPlace) : blocks.length > 0;
+  const isMadeUp = !isStated && (FICTION.test(text) || isMakeBelieve(text)) && !ON_LOCATION.test(text);
+  if (isMadeUp || (genre === 'Cooking' && !hasAddress)) return [];
+  const isOuting = genre === 'Travel' || (genre === 'Food' && !NOT_GOING_OUT.test(text));
+  if (hasAddress && !isOuting && isSmallPrint(post)) return [];
 
   const story = lines.filter((line) => line.field !== 'detail').map((line) => line.text);
   const handles = text.match(/@[\w.]{3,30}/g)?.slice(0, MAX_PLACES) ?? [];
   const mentions = readMentions(story, [...post.hashtags, ...handles, ...post.authors]);
-  const isOuting = genre === 'Travel' || (genre === 'Food' && !NOT_GOING_OUT.test(text));
-  const plainBlocks = blocks.filter(({ shopName, address }) => address || soundsLikePlace(shopName ?? ''));
-  if (isOuting || plainBlocks.length > 1 || ABOUT_SHOPS.test(story.slice(0, 4).join(' '))) {
-    const several = readRoundUp(lines, blocks, mentions);
-    if (several.length > 1) return several.slice(0, MAX_PLACES);
-  }
+  const several = readRoundUp(lines, blocks, mentions).slice(0, MAX_PLACES);
+  const isAboutPlaces =
+    isOuting ||
+    ABOUT_SHOPS.test(story.slice(0, 4).join(' ')) ||
+    several.filter(isPlainlyPlace).length > Math.max(1, several.length / 2);
+  if (several.length > 1 && isAboutPlaces) return several;
 
   const [block] = blocks;
   const address = block?.address ?? null;
+  const isExpected = address !== null || (isOuting && !isInDoubt);
   const shopName =
     listedName(post) ??
-    (isOuting || address ? likeliestName(post, block, mentions) : unmistakableName(post, block, mentions, genre));
+    (isExpected ? likeliestName(post, block, mentions) : unmistakableName(post, block, mentions, genre));
+  if (shopName && !block && !isBorneOut(shopName, post, mentions)) return [];
   return shopName || address ? [{ shopName, address }] : [];
 }

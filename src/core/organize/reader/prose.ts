@@ -32,7 +32,9 @@ export function readMentions(lines: string[], echoes: string[] = []): Mention[] 
           ? -4
           : soundsLikePlace(name)
             ? 1.5
-            : soundsLikeDish(name) && line.charAt(span.start) !== '@' && !/^[A-Z]\S* [A-Z]/.test(name)
+            : soundsLikeDish(name) &&
+                line.charAt(span.start) !== '@' &&
+                !/^[A-Z]\S* [A-Z]|^[가-힣]+$|^[一-鿿]{5,}$/.test(name)
               ? -1.5
               : 0;
       const key = nameKey(name.replace(/^The /, ''));

@@ -5,8 +5,11 @@ export interface Found<Meaning> {
 
 type Lexicon<Meaning> = (text: string) => Found<Meaning>[];
 
-const RUN = /#?[a-z\u00e0-\u017f]+|[\u3005\u3041-\u30fc\u4e00-\u9fff\uac00-\ud7a3]+/g;
+const RUN = /#?[a-z\u00df-\u01b0\u1ea1-\u1ef9]+|[\u0e01-\u0e4e\u3005\u3041-\u30fc\u4e00-\u9fff\uac00-\ud7a3]+/g;
+const UNSPACED = /^[\u0e01-\u0e4e\u3005-\ud7a3]/;
 const KATAKANA = /[ァ-ー]/;
+/** The short words that do end compounds of their own kind: メロンパン, ワインバー. */
+const COMPOUND_END = /パン|バー|パイ|カツ|ラテ|ハム|ネコ|ヘビ|サメ|クマ|サル|リス|ヤギ|ゾウ/;
 const LONGEST_PHRASE = 3;
 const SHORTEST_IN_HASHTAG = 4;
 const LONGEST_HASHTAG = 40;
@@ -14,7 +17,7 @@ const LONGEST_HASHTAG = 40;
 /** A short katakana word is easily part of an unrelated one: パン of パンフレット. */
 function isInsideLoanword(run: string, at: number, size: number): boolean {
   const [before, after] = [KATAKANA.test(run.charAt(at - 1)), KATAKANA.test(run.charAt(at + size))];
-  return size <= 2 ? after : before && after;
+  return size <= 2 ? after || (before && !COMPOUND_END.test(run.slice(at, at + size))) : before && after;
 }
 
 /** The words of a list, which spaces separate. An underscore joins the words of a phrase. */
@@ -80,7 +83,7 @@ export function lexicon<Meaning>(lists: [words: string, meaning: Meaning][]): Le
     for (let i = 0; i < runs.length; i++) {
       const run = runs[i] ?? '';
       if (run.charAt(0) === '#') hashtag(run.slice(1), found);
-      else if (run >= '\u3000') unspaced(run, found);
+      else if (UNSPACED.test(run)) unspaced(run, found);
       else {
         for (let size = phraseStarts.has(run) ? LONGEST_PHRASE : 1; size > 0; size--) {
           const match = singular(size === 1 ? run : runs.slice(i, i + size).join(' '));
