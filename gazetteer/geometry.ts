@@ -1,5 +1,6 @@
+import { distanceKm } from '../src/core/distance';
 import type { Point } from '../src/core/model';
-import { KM_PER_DEGREE, kmBetween } from '../src/core/places/gazetteer/places';
+import { KM_PER_DEGREE } from '../src/core/places/gazetteer/places';
 
 function quantile(values: number[], share: number): number {
   return values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) * share)] ?? 0;
@@ -32,7 +33,7 @@ export const reachOf = (centre: Point, points: Point[]): number =>
   Math.ceil(
     1.2 *
       quantile(
-        points.map((point) => kmBetween(centre, point)),
+        points.map((point) => distanceKm(centre, point)),
         0.85,
       ),
   );

@@ -1,6 +1,6 @@
 /** One list of the world's places, from three that each know something the others do not. */
+import { distanceKm } from '../src/core/distance';
 import type { Point } from '../src/core/model';
-import { kmBetween } from '../src/core/places/gazetteer/places';
 import { fold } from '../src/core/text/fold';
 import { cityDistricts } from './city-districts';
 import type { GeoName, GeoNames } from './geoname';
@@ -39,7 +39,7 @@ function addRecent(places: GeoName[]): void {
     const { name, country, admin1, admin2 } = row;
     const point = pointOf(row);
     const [known] = [
-      ...(byName.get(country + name) ?? []).filter((place) => kmBetween(place.point, point) < 10),
+      ...(byName.get(country + name) ?? []).filter((place) => distanceKm(place.point, point) < 10),
       ...(byPoint.get(`${point.lat} ${point.lng}`) ?? []).filter(({ otherNames }) => otherNames.includes(name)),
     ];
     if (!known) {
@@ -69,12 +69,12 @@ function addDowntowns(places: GeoName[], areaNames: Map<string, string>): void {
     const [point, country] = [pointOf(row), row.iso2];
     const namesakes = (byKey.get(country + fold(row.city)) ?? []).map(({ place }) => place);
     const [known] = namesakes
-      .filter((place) => kmBetween(place.point, point) < SAME_PLACE_KM)
+      .filter((place) => distanceKm(place.point, point) < SAME_PLACE_KM)
       .sort((a, b) => b.population - a.population);
     // Its populations are those of whole districts, which would outrank real cities.
     const population = Math.min(Number(row.population), LARGE_CITY / 2);
     if (known?.population === ASSUMED_POPULATION) known.population = population;
-    if (known && known.population >= LARGE_CITY && kmBetween(known.point, point) > SUBURB_KM) known.point = point;
+    if (known && known.population >= LARGE_CITY && distanceKm(known.point, point) > SUBURB_KM) known.point = point;
     if (namesakes.length > 0 || population < SMALLEST_ADDED) continue;
     const admin = [regionCodes.get(country + fold(row.admin_name)) ?? ''];
     places.push({ name: row.city, otherNames: [], point, country, admin, population });

@@ -1,6 +1,6 @@
 import { DatabaseSync } from 'node:sqlite';
+import { distanceKm } from '../src/core/distance';
 import { PRECISIONS, type Point } from '../src/core/model';
-import { kmBetween } from '../src/core/places/gazetteer/places';
 import { FIRST_TOWN, FORMS, KINDS, packParts, TABLES, toUnits } from '../src/core/places/gazetteer/schema';
 import type { SqlValue } from '../src/core/ports';
 import { readCountries } from './countries';
@@ -22,7 +22,7 @@ const DISTINCT_HAMLET_KM = 0.4;
 function detailOf({ detail, parts = [], point }: Entry): SqlValue {
   if (!point || parts.length === 0) return detail ?? null;
   const offset = (part: Point, axis: keyof Point): number => toUnits(part[axis]) - toUnits(point[axis]);
-  const distinct = parts.filter((part) => Number(part.name) || kmBetween(part.point, point) > DISTINCT_HAMLET_KM);
+  const distinct = parts.filter((part) => Number(part.name) || distanceKm(part.point, point) > DISTINCT_HAMLET_KM);
   return packParts(distinct.map((part) => [part.name, offset(part.point, 'lat'), offset(part.point, 'lng')])) || null;
 }
 

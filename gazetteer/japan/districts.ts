@@ -1,5 +1,5 @@
 /** What GeoNames adds to Japan: populations, missing points, and places such as Harajuku that have no postal address. */
-import { kmBetween } from '../../src/core/places/gazetteer/places';
+import { distanceKm } from '../../src/core/distance';
 import { hasJapaneseScript } from '../../src/core/places/gazetteer/spelling';
 import { nameKey } from '../../src/core/places/gazetteer/words';
 import { addKeys, ancestorsOf, newEntry, type Entry } from '../entry';
@@ -33,7 +33,7 @@ export function readDistricts({ places, areaNames }: GeoNames, areas: Entry[], t
       [...new Set(keys.flatMap((key) => index.get(key) ?? []))].filter((entry) => ancestorsOf(entry).includes(within));
 
     const area = namesakes(areasNamed, prefecture).find(
-      (one) => !one.point || kmBetween(one.point, point) < SAME_PLACE_KM,
+      (one) => !one.point || distanceKm(one.point, point) < SAME_PLACE_KM,
     );
     const [town, ...others] = city ? namesakes(townsNamed, city) : [];
     if (area) {

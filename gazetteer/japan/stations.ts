@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
+import { distanceKm } from '../../src/core/distance';
 import type { Point } from '../../src/core/model';
-import { kmBetween } from '../../src/core/places/gazetteer/places';
 import { nameKey } from '../../src/core/places/gazetteer/words';
 import { addKeys, ancestorsOf, isLocated, newEntry, type Entry, type LocatedEntry } from '../entry';
 import { indexByPoint } from '../geometry';
@@ -31,7 +31,7 @@ function readStops(): Stop[] {
   } of stations) {
     const [name, point] = [ja.normalize('NFKC'), { lat, lng }];
     const namesakes = stops.get(nameKey(name)) ?? [];
-    const same = namesakes.find((stop) => kmBetween(stop.point, point) < SAME_STATION_KM);
+    const same = namesakes.find((stop) => distanceKm(stop.point, point) < SAME_STATION_KM);
     if (same) same.lines++;
     else stops.set(nameKey(name), [...namesakes, { name, point, lines: 1 }]);
   }

@@ -1,6 +1,6 @@
 /** Corrects the surveyed points of towns with what their surroundings show. */
+import { distanceKm } from '../../src/core/distance';
 import type { Point } from '../../src/core/model';
-import { kmBetween } from '../../src/core/places/gazetteer/places';
 import { isLocated, type Entry } from '../entry';
 import { indexByPoint, meanOf, middleOf } from '../geometry';
 
@@ -20,7 +20,7 @@ export function pullTowardsPeople(towns: Entry[], stations: { point: Point }[]):
     const neighbours = townsNear(point, 6)
       .slice(1, NEIGHBOURS + 1)
       .map((near) => near.point);
-    const widthKm = neighbours[2] ? kmBetween(point, neighbours[2]) : Infinity;
+    const widthKm = neighbours[2] ? distanceKm(point, neighbours[2]) : Infinity;
     const pulls = [
       { to: parts.length > 2 ? meanOf(parts.map((part) => part.point)) : undefined, share: PULL.hamlets },
       { to: stationsNear(point, Math.min(widthKm * 1.2, 3))[0]?.point, share: PULL.station },
@@ -52,8 +52,8 @@ export function separateNamesakes(towns: Entry[]): Entry[] {
     const namesakes = [...postcodes].flatMap((code) => {
       const around = ADJACENT_POSTCODES.flatMap((step) => pointOfCode.get(code + step) ?? []);
       const middle = middleOf(around);
-      if (!middle || around.filter((near) => kmBetween(near, middle) < CLUSTER_KM).length < 3) return [];
-      if (kmBetween(middle, point) < CLUSTER_KM * 2) return [];
+      if (!middle || around.filter((near) => distanceKm(near, middle) < CLUSTER_KM).length < 3) return [];
+      if (distanceKm(middle, point) < CLUSTER_KM * 2) return [];
       postcodes.delete(code);
       return [{ ...town, point: middle, postcodes: new Set([code]) }];
     });

@@ -21,7 +21,7 @@
         </intent>
         <intent>
             <action android:name="android.intent.action.VIEW" />
-            <data android:scheme="geo" />
+            <data android:scheme="google.navigation" />
         </intent>
     </queries>
 

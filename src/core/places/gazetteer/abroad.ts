@@ -1,9 +1,10 @@
 /** Finds the most specific place outside Japan that agrees with the rest of an address. */
+import { distanceKm } from '../../distance';
 import { NEARBY_KM, readCities, type AddressAbroad, type CityReading } from './cities';
 import { fillsClause, holdsOnly, postcodeIn } from './clauses';
 import type { Mention } from './mentions';
 import { pinAt } from './pins';
-import { kmBetween, postalAreas, type GazetteerFile, type Place, type PostalArea } from './places';
+import { postalAreas, type GazetteerFile, type Place, type PostalArea } from './places';
 import type { Answer } from './results';
 import { clauseAround, overlap, textOf, type Word } from './words';
 
@@ -35,7 +36,7 @@ function districtOf(city: CityReading, { words, mentions }: AddressAbroad): Plac
       other.place.kind === 'city' &&
       !overlap(other, city) &&
       other.place.fame < city.place.fame &&
-      kmBetween(other.place, city.place) < radiusKm,
+      distanceKm(other.place, city.place) < radiusKm,
   );
   const isPairedWithCity = (other: Mention): boolean =>
     holdsOnly(words, clauseAround(words, other), [other, city]) && words[other.end]?.script !== 'digits';
@@ -61,7 +62,7 @@ async function postalAreaOf(
     .filter(({ place }) => !country || place.within.includes(country.place.id))
     .map((area) => ({
       ...area,
-      city: cities.find(({ place }) => kmBetween(place, area.point) < NEARBY_KM * 1.5),
+      city: cities.find(({ place }) => distanceKm(place, area.point) < NEARBY_KM * 1.5),
     }))
     .find(
       ({ place, city }) =>
@@ -105,7 +106,7 @@ export async function locateAbroad(file: GazetteerFile, address: AddressAbroad):
     area.fame > (best?.place.fame ?? 0) * 2;
   if (!best || meansArea) return area ? { place: area, pin: pinAt(area), pieces } : null;
   const isRival = ({ score, place }: CityReading): boolean =>
-    best.score - score < CLEAR_LEAD && kmBetween(place, best.place) > NEARBY_KM;
+    best.score - score < CLEAR_LEAD && distanceKm(place, best.place) > NEARBY_KM;
   if (!postal && cities.some(isRival)) return null;
   const place = districtOf(best, address) ?? best.place;
   return { place, pin: pinAt(place), pieces };

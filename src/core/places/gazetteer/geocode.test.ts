@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { distanceKm } from '../../distance';
 import { createGazetteer } from '.';
 import { PRECISIONS } from '../../model';
-import { kmBetween } from './places';
 import { gazetteer, openReal } from './testing/real';
 
 const { geocode } = gazetteer;
@@ -10,7 +10,7 @@ const { geocode } = gazetteer;
 async function expectNear(address, [lat, lng], km) {
   const place = await geocode(address);
   expect(place, address).not.toBeNull();
-  expect(kmBetween(place, { lat, lng }), place.name).toBeLessThan(km);
+  expect(distanceKm(place, { lat, lng }), place.name).toBeLessThan(km);
   return place;
 }
 

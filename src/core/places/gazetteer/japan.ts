@@ -1,10 +1,11 @@
 /** Finds the most specific place in Japan that agrees with the rest of an address. */
+import { distanceKm } from '../../distance';
 import { chomeOf } from './house-numbers';
 import { areaClues, landmarkClues, townClues, type Clue } from './japanese-clues';
 import { isBelievable, read, SAME_PLACE_KM, type Reading } from './japanese-readings';
 import { findTowns, type Mention } from './mentions';
 import { pinAt, withinTown } from './pins';
-import { kmBetween, placesWithPostcode, type GazetteerFile, type IdRange, type Place } from './places';
+import { placesWithPostcode, type GazetteerFile, type IdRange, type Place } from './places';
 import type { Answer, Found } from './results';
 import { FIRST_TOWN } from './schema';
 import { textOf, type Word } from './words';
@@ -40,7 +41,7 @@ function unrivalled(readings: Reading[], written: string): Reading | null {
     (other) =>
       standing(best) - standing(other) < leadNeeded(best) &&
       !nested(best.place, other.place) &&
-      kmBetween(best.place, other.place) > SAME_PLACE_KM,
+      distanceKm(best.place, other.place) > SAME_PLACE_KM,
   );
   if (rivals.length === 0) return best;
   return others.find(({ place }) => [best, ...rivals].every((one) => one.place.within.includes(place.id))) ?? null;

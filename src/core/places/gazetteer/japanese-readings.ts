@@ -1,8 +1,9 @@
 /** Scores the ways to read a Japanese address, and decides which of them can be trusted. */
+import { distanceKm } from '../../distance';
 import { fillsClause } from './clauses';
 import { houseNumberAt } from './house-numbers';
 import { isArea, type Clue } from './japanese-clues';
-import { kmBetween, type Place } from './places';
+import { type Place } from './places';
 import type { Kind } from './schema';
 import { covers, overlap, textOf, type Word } from './words';
 
@@ -40,7 +41,7 @@ const COMPACT_PREFECTURE_KM = 50;
 function agreement(place: Place, area: Place): number {
   if (place.within.includes(area.id)) return area.kind === 'prefecture' ? 0.95 : 1;
   if (place.kind !== 'station' && place.kind !== 'district') return 0;
-  const share = kmBetween(place, area) / (area.reachKm + 3);
+  const share = distanceKm(place, area) / (area.reachKm + 3);
   return share < 1 ? 0.9 - share / 3 : 0;
 }
 
@@ -88,7 +89,9 @@ function isContradicted(clue: Clue, { words, surroundings }: JapaneseAddress): b
     .some((other) =>
       isArea(other)
         ? other.formal || other.end === clue.start || fillsClause(words, other)
-        : clue.place.kind === 'town' && fillsClause(words, other) && kmBetween(other.place, clue.place) > SAME_PLACE_KM,
+        : clue.place.kind === 'town' &&
+          fillsClause(words, other) &&
+          distanceKm(other.place, clue.place) > SAME_PLACE_KM,
     );
 }
 

@@ -1,5 +1,5 @@
 /** Reads places from the file. Lists are bound as JSON, so that each statement is prepared once. */
-import { getDistance } from 'geolib';
+import { distanceKm } from '../../distance';
 import { PRECISIONS, type Point, type Precision } from '../../model';
 import type { SqlConnection, SqlRow, SqlValue } from '../../ports';
 import { FIRST_TOWN, FORMS, KINDS, toUnits, UNITS_PER_DEGREE, type Form, type Kind } from './schema';
@@ -54,11 +54,9 @@ export const pointOf = (row: SqlRow): Point => ({
   lng: Number(row.lng) / UNITS_PER_DEGREE,
 });
 
-export const kmBetween = (a: Point, b: Point): number => getDistance(a, b) / 1000;
-
-/** The same as comparing `kmBetween`, and quick to say no. */
+/** The same as comparing `distanceKm`, and quick to say no. */
 export const isWithinKm = (a: Point, b: Point, km: number): boolean =>
-  Math.abs(a.lat - b.lat) * KM_PER_DEGREE < km && kmBetween(a, b) < km;
+  Math.abs(a.lat - b.lat) * KM_PER_DEGREE < km && distanceKm(a, b) < km;
 
 export const isAbroad = ({ kind }: Place): boolean => kind === 'city' || kind === 'region' || kind === 'country';
 

@@ -1,9 +1,10 @@
 import { toRomaji } from 'wanakana';
+import { distanceKm } from '../../distance';
 import { LIMITS, type Point } from '../../model';
 import { locate } from './geocode';
 import { describe } from './naming';
 import { pinAt } from './pins';
-import { isAbroad, kmBetween, placesBeginning, type GazetteerFile, type IdRange, type NamedPlace } from './places';
+import { isAbroad, placesBeginning, type GazetteerFile, type IdRange, type NamedPlace } from './places';
 import type { Found, GeocodedPlace, Language } from './results';
 import { romajiKey } from './spelling';
 import { nameKey } from './words';
@@ -26,7 +27,7 @@ function relevance({ key, form, place }: NamedPlace, prefixes: string[], near?: 
   const rarelyMeant = place.kind === 'town' || place.kind === 'region' || place.kind === 'prefecture';
   return (
     Math.log10(place.fame + 1000) +
-    (near ? 3 - Math.min(3, Math.log10(1 + kmBetween(near, place))) : 0) +
+    (near ? 3 - Math.min(3, Math.log10(1 + distanceKm(near, place))) : 0) +
     (isAbroad(place) ? 0 : 1) +
     (prefixes.includes(key) ? 1.5 : 0) -
     (rarelyMeant ? 1.5 : 0) -

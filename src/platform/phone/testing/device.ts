@@ -36,7 +36,6 @@ const newDevice = () => ({
   isConnected: true,
   backendUrl: '',
   hasMap: true,
-  language: 'en',
   clipboard: '',
   position: { latitude: 35.6812, longitude: 139.7671 },
   returnsToSource: 0,

@@ -15,11 +15,6 @@ jest.mock('react-native-permissions', () => jest.requireActual('react-native-per
 const emitter = { addListener() {}, removeListeners() {} };
 
 Object.assign(NativeModules, {
-  RNLocalize: {
-    getLocales: () => [
-      { languageCode: device.language, countryCode: 'JP', languageTag: `${device.language}-JP`, isRTL: false },
-    ],
-  },
   RNCClipboard: {
     ...emitter,
     getString: async () => device.clipboard,
