@@ -59,7 +59,8 @@ async function createItems(core: Core, { tx, now }: Transaction, drafts: readonl
 }
 
 export async function readRoom({ tx, access }: Pick<Transaction, 'tx' | 'access'>): Promise<number> {
-  return roomFor(access, await countRows(tx, 'items'));
+  // Counting takes longer as the library grows, and with no limit there is nothing to count for.
+  return roomFor(access, access.unlocked ? 0 : await countRows(tx, 'items'));
 }
 
 /** Makes items of the first drafts, as many as there is room for, and leaves the rest waiting. Returns how many it made. */

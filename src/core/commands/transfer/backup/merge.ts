@@ -6,10 +6,10 @@ import { genreNamed, readGenres } from '../../../library/genres';
 import { addTaggings } from '../../../library/tags';
 import { linkIdentity } from '../../../links/identity';
 import { writeStops } from '../../../plans/stops';
-import { fold } from '../../../text/fold';
 import type { ItemRecord, Manifest, PlanRecord, WaitingRecord } from '../../../transfer/backup/contract';
 import type { Backup } from '../../../transfer/backup/read';
 import { waitingRow } from '../../saving/admit';
+import { addGenres } from '../add-genres';
 import { readKnownKeys } from '../import/already-saved';
 import { insertRecords, type Renamed } from './item-records';
 import { findTwins, type Merge } from './twins';
@@ -30,20 +30,14 @@ export async function readExistingIds(db: Db, records: readonly { id: string }[]
 async function mergeGenres(tx: Db, custom: Manifest['genres']): Promise<Map<string, string>> {
   const genres = await readGenres(tx);
   const ids = new Map(genres.map(({ id }) => [id, id]));
-  const { last } = await tx
-    .selectFrom('genres')
-    .select((eb) => eb.fn.max('sortOrder').as('last'))
-    .executeTakeFirstOrThrow();
-  for (const [i, genre] of custom.entries()) {
+  const known = genres.length;
+  for (const genre of custom) {
     if (ids.has(genre.id)) continue;
     const namesake = genreNamed(genres, genre.name);
     ids.set(genre.id, (namesake ?? genre).id);
-    if (namesake) continue;
-    genres.push({ ...genre, builtIn: false });
-    await insertRows(tx, 'genres', [
-      { ...genre, folded: fold(genre.name.trim()), builtIn: 0, sortOrder: last + 1 + i },
-    ]);
+    if (!namesake) genres.push({ ...genre, builtIn: false });
   }
+  await addGenres(tx, genres.slice(known));
   return ids;
 }
 

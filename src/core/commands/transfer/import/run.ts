@@ -1,17 +1,16 @@
 import { chunksOf } from '../../../database/bulk';
+import type { Db } from '../../../database/schema';
 import { genreNamed, readGenres } from '../../../library/genres';
 import type { Pace } from '../../../transfer/import/pace';
 import { transact, type Core } from '../../core';
-import { saveGenre } from '../../genres/genres';
 import { admit } from '../../saving/admit';
+import { addGenres } from '../add-genres';
 import { progressOf, watched, type Watcher } from '../watcher';
 import { unsavedAmong, type KeyedEntry } from './already-saved';
 import { draftOf, type DraftRules, type ListChoice } from './drafts';
 import { readNewGenres } from './genres';
-import { undoImport, type ImportReceipt } from './undo';
+import type { ImportReceipt } from './undo';
 
-/** A commit waits for the disk, so it takes many. Meanwhile nothing else can read or save, so it takes no more. */
-const PER_COMMIT = 2500;
 /** What an interpreter gets through between two frames, or nearly. */
 const PER_STEP = 100;
 
@@ -23,67 +22,63 @@ export interface ImportChoices {
 
 async function createGenres(
   core: Core,
+  tx: Db,
   entries: readonly KeyedEntry[],
   colours: readonly string[],
-  receipt: ImportReceipt,
-): Promise<void> {
-  const taken = (await readGenres(core.db)).filter(({ builtIn }) => !builtIn).length;
-  for (const [i, name] of (await readNewGenres(core.db, entries)).entries())
-    receipt.genreIds.push(await saveGenre(core, { name, colour: colours[(taken + i) % colours.length] ?? '' }));
+): Promise<string[]> {
+  const taken = (await readGenres(tx)).filter(({ builtIn }) => !builtIn).length;
+  const genres = (await readNewGenres(tx, entries)).map((name, i) => ({
+    id: core.newId(),
+    name,
+    colour: colours[(taken + i) % colours.length] as string,
+  }));
+  await addGenres(tx, genres);
+  return genres.map(({ id }) => id);
 }
 
-async function genreFinder(core: Core): Promise<DraftRules['genreIdOf']> {
-  const genres = await readGenres(core.db);
+async function genreFinder(tx: Db): Promise<DraftRules['genreIdOf']> {
+  const genres = await readGenres(tx);
   const found = new Map<string, string | undefined>();
   return (name) => (found.has(name) ? found : found.set(name, genreNamed(genres, name)?.id)).get(name);
 }
 
-async function admitAll(
-  core: Core,
-  entries: readonly KeyedEntry[],
-  lists: ImportChoices['lists'],
-  receipt: ImportReceipt,
-  { pace, advance }: { pace: Pace; advance(count: number): void },
-): Promise<void> {
-  const genreIdOf = await genreFinder(core);
-  // In order, so that each commit adds to the end of the indexes on ids, and does not rewrite pages all over them.
+/** In order, so that each step adds to one spot of the indexes on ids, and not to pages all over them. */
+async function newIds(core: Core, count: number, pace: Pace): Promise<string[]> {
   const ids: string[] = [];
-  await pace.each(entries, () => ids.push(core.newId()));
-  ids.sort();
-  for (const batch of chunksOf(entries, PER_COMMIT)) {
-    await transact(core, 'free', async (transaction) => {
-      const rules = { now: transaction.now, lists, genreIdOf, mayFlagToVisit: transaction.access.unlocked };
-      for (const some of chunksOf(batch, PER_STEP)) {
-        const drafts = some.map((entry, i) => draftOf(entry, ids[receipt.drafts.length + i] as string, rules));
-        receipt.drafts.push(...drafts);
-        receipt.saved += await admit(core, transaction, drafts);
-        advance(some.length);
-        await pace.breathe();
-      }
-    });
-  }
+  await pace.inSteps(count, 1, () => ids.push(core.newId()));
+  return ids.sort();
 }
 
-/** Imports a preview's entries. If it is cancelled or fails, what it had added is taken back. */
+/**
+ * Imports a preview's entries. It is one transaction, in short steps: cancelled, failed or killed, it has added
+ * nothing, and no page of an index is written to disk over and over.
+ */
 export function importEntries(
   core: Core,
   previewed: readonly KeyedEntry[],
   { lists, colours }: ImportChoices,
   watcher: Watcher,
 ): Promise<ImportReceipt | null> {
-  return watched(core, watcher, async (pace) => {
-    const gate = [...lists.values()].some(({ toVisit }) => toVisit) ? 'toVisit' : 'free';
-    const { unlocked } = await transact(core, gate, async ({ access }) => access);
-    // The library may have changed while the preview was on the screen.
-    const entries = await unsavedAmong(core.db, previewed, pace);
-    const receipt: ImportReceipt = { drafts: [], saved: 0, genreIds: [] };
-    try {
-      if (unlocked) await createGenres(core, entries, colours, receipt);
-      await admitAll(core, entries, lists, receipt, { pace, advance: progressOf(watcher, entries.length) });
+  const gate = [...lists.values()].some(({ toVisit }) => toVisit) ? 'toVisit' : 'free';
+  return watched(core, watcher, (pace) =>
+    transact(core, gate, async (transaction) => {
+      const { tx, now, access } = transaction;
+      // The library may have changed while the preview was on the screen.
+      const entries = await unsavedAmong(tx, previewed, pace);
+      const genreIds = access.unlocked ? await createGenres(core, tx, entries, colours) : [];
+      const rules = { now, lists, genreIdOf: await genreFinder(tx), mayFlagToVisit: access.unlocked };
+      const ids = await newIds(core, entries.length, pace);
+      const advance = progressOf(watcher, entries.length);
+
+      const receipt: ImportReceipt = { drafts: [], saved: 0, genreIds };
+      for (const some of chunksOf(entries, PER_STEP)) {
+        const drafts = some.map((entry, i) => draftOf(entry, ids[receipt.drafts.length + i] as string, rules));
+        receipt.drafts.push(...drafts);
+        receipt.saved += await admit(core, transaction, drafts);
+        await pace.breathe();
+        advance(some.length);
+      }
       return receipt;
-    } catch (error) {
-      await undoImport(core, receipt).catch(core.faults.emit);
-      throw error;
-    }
-  });
+    }),
+  );
 }
