@@ -28,7 +28,6 @@ interface Props {
 type Aim = { at: Point | undefined; zoom: number } | null;
 
 const CENTRED: Padding = { top: 0, right: 0, bottom: 0, left: 0 };
-const NO_MARKERS = [] as const;
 
 /** A position is only as exact as the device says, in metres. */
 const precisionWithin = (metres: number): Precision => (metres <= 100 ? 'exact' : metres <= 2000 ? 'town' : 'city');
@@ -87,7 +86,7 @@ export function PinPicker({ place, pin, onChange }: Props): ReactElement {
     <PlaceSearch near={pin ?? locator.position ?? newest} onChoose={choose}>
       <PlacesMap
         style={[StyleSheet.absoluteFill, styles.map]}
-        markers={NO_MARKERS}
+        markers={[]}
         position={locator.position}
         fit={target ? [target] : undefined}
         maxZoom={aim?.zoom}

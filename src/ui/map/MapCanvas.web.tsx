@@ -16,7 +16,7 @@ import { firstCamera, useSteering } from './steering';
 import { createMap, FURTHEST } from './web/create-map';
 import { Anchored, WebMarker } from './web/Markers';
 import { useStreetMap } from './web/street-map';
-import { MARKERS, markersData, NAMES, namesData, ROUTE, routeData, styleOf } from './web/style';
+import { MARKERS, markersData, NAMES, pointsData, ROUTE, routeData, styleOf } from './web/style';
 
 /** While the map is being dragged, pins come into view this often. */
 const MOVING_VIEW_MS = 250;
@@ -48,20 +48,19 @@ function listen(map: MapLibreMap, latest: { current: MapProps }, setSize: (size:
   measure();
 }
 
-/** Fills one of the style's sources, and again when a change of style has emptied it. */
-function useSourceData<T>(map: MapLibreMap | null, id: string, value: T, data: (value: T) => GeoJSON.GeoJSON): void {
+/** Fills one of the style's sources, and again when a change of style has emptied it. The same data redraws nothing. */
+function useSourceData(map: MapLibreMap | null, id: string, data: GeoJSON.GeoJSON): void {
+  const json = JSON.stringify(data);
   useEffect(() => {
-    const fill = (): void => void map?.getSource<GeoJSONSource>(id)?.setData(data(value));
+    const fill = (): void => void map?.getSource<GeoJSONSource>(id)?.setData(JSON.parse(json) as GeoJSON.GeoJSON);
     fill();
     return map?.on('style.load', fill).unsubscribe;
-  }, [map, id, value, data]);
+  }, [map, id, json]);
 }
-
-const NONE = [] as const;
 
 /** MapLibre, with the bundled map under the street map. */
 export function MapCanvas(props: MapProps): ReactElement {
-  const { markers, line = NONE, names = NONE, position, interactive, label } = props;
+  const { markers, line = [], names = [], position, interactive, label } = props;
   const scheme = useScheme();
   const { accent, paper, muted } = useColours();
   const container = useRef<HTMLDivElement>(null);
@@ -87,9 +86,9 @@ export function MapCanvas(props: MapProps): ReactElement {
 
   useEffect(() => void map?.setStyle(styleOf(scheme, street)), [map, scheme, street]);
   useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
-  useSourceData(map, NAMES, names, namesData);
-  useSourceData(map, MARKERS, markers, markersData);
-  useSourceData(map, ROUTE, line, routeData);
+  useSourceData(map, NAMES, pointsData(names));
+  useSourceData(map, MARKERS, markersData(markers));
+  useSourceData(map, ROUTE, routeData(line));
   useSteering(props, map && size, FURTHEST, ({ centre, zoom }, duration) =>
     duration ? map?.flyTo({ center: centre, zoom, duration }) : map?.jumpTo({ center: centre, zoom }),
   );

@@ -31,6 +31,7 @@ export function createMap(container: HTMLElement, { centre, zoom }: Camera, inte
     minZoom: FURTHEST,
     maxZoom: CLOSEST,
     maxPitch: 0,
+    fadeDuration: 120,
     dragRotate: false,
     attributionControl: { compact: false },
     // MapLibre's own rule keeps the world as tall as the map, and then pins on three continents cannot be fitted.

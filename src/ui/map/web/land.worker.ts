@@ -20,6 +20,15 @@ const LONGEST_CUT = 60;
 
 type Ring = [number, number][];
 
+const EXTENT = 4096;
+const WHOLE_TILE: Ring = [
+  [0, 0],
+  [EXTENT, 0],
+  [EXTENT, EXTENT],
+  [0, EXTENT],
+  [0, 0],
+];
+
 /** Cuts a closed ring's corners off. Close up, the data's coast is a few straight lines. */
 function cutCorners(ring: Ring): Ring {
   const cut = ring.slice(1).flatMap(([toX, toY], at): Ring => {
@@ -70,7 +79,8 @@ async function cutTile(z: number, x: number, y: number): Promise<ArrayBuffer> {
     z >= FIRST_ROUNDED_ZOOM && shape.type === 3 ? { ...shape, geometry: shape.geometry.map(rounded) } : shape,
   );
   const borders = layers.borders.getTile(z, x, y) ?? { features: [] };
-  return fromGeojsonVt({ land: { features: land }, borders }, { version: 2, extent: 4096 }).slice().buffer;
+  const sea = { features: [{ type: 3 as const, tags: null, geometry: [WHOLE_TILE] }] };
+  return fromGeojsonVt({ sea, land: { features: land }, borders }, { version: 2, extent: EXTENT }).slice().buffer;
 }
 
 export type CutTile = typeof cutTile;

@@ -49,7 +49,15 @@ function groundLayers(scheme: Scheme): LayerSpecification[] {
   const shore = { source: 'paper-land', 'source-layer': 'land' };
   const outline = { ...shore, type: 'line', layout: { 'line-join': 'round' } } as const;
   return [
-    { id: 'paper-sea', type: 'background', paint: { 'background-color': fading(sea, land) } },
+    // The sea comes with each tile, so that a city is not blue while its tiles are being cut.
+    { id: 'paper-page', type: 'background', paint: { 'background-color': land } },
+    {
+      id: 'paper-sea',
+      type: 'fill',
+      source: 'paper-land',
+      'source-layer': 'sea',
+      paint: { 'fill-color': fading(sea, land), 'fill-antialias': false },
+    },
     {
       ...outline,
       id: 'paper-shallows',

@@ -3,7 +3,7 @@ import type { Scheme } from '../../theme';
 import { colours } from '../../theme/colours';
 import { unwrapped } from '../camera';
 import { boxOf } from '../MarkerShape';
-import type { MapMarker, MapName, Point } from '../props';
+import type { MapMarker, Point } from '../props';
 import { PAPER_SOURCES, paperLayers } from './paper-style';
 import type { StreetMap } from './street-map';
 
@@ -11,7 +11,7 @@ export const NAMES = 'paper-names';
 export const MARKERS = 'paper-markers';
 export const ROUTE = 'paper-route';
 
-const pointsData = (points: readonly Point[]): GeoJSON.GeoJSON => ({
+export const pointsData = (points: readonly Point[]): GeoJSON.GeoJSON => ({
   type: 'FeatureCollection',
   features: points.map(({ lat, lng, ...properties }) => ({
     type: 'Feature',
@@ -20,12 +20,10 @@ const pointsData = (points: readonly Point[]): GeoJSON.GeoJSON => ({
   })),
 });
 
-export const namesData: (names: readonly MapName[]) => GeoJSON.GeoJSON = pointsData;
-
 export const markersData = (markers: readonly MapMarker[]): GeoJSON.GeoJSON =>
   pointsData(
     markers.map((marker) => {
-      const { height, anchor } = boxOf(marker);
+      const { height, anchor } = boxOf({ ...marker, selected: false });
       const room = marker.caption ? 'paper-named-pin-room' : 'paper-pin-room';
       return { lat: marker.lat, lng: marker.lng, room, offset: [0, height / 2 - anchor] };
     }),
@@ -59,7 +57,7 @@ export function styleOf(scheme: Scheme, { style: street, covers }: StreetMap): S
     sources: {
       ...street?.sources,
       ...PAPER_SOURCES,
-      [NAMES]: { type: 'geojson', data: namesData([]) },
+      [NAMES]: { type: 'geojson', data: pointsData([]) },
       [MARKERS]: { type: 'geojson', data: markersData([]) },
       [ROUTE]: { type: 'geojson', data: routeData([]) },
     },
