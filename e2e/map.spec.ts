@@ -66,7 +66,7 @@ test('acceptance 11: with location denied, "near me" fits the pins and says how 
 }) => {
   await context.grantPermissions([]);
   await openMapWith(page, HOSHI, CASTLE);
-  for (let step = 0; step < 3; step++) await button(page, 'Zoom in').click({ delay: 400 });
+  for (let step = 0; step < 3; step++) await button(page, 'Zoom in').click();
   await expect(button(page, 'Show all pins')).toBeVisible();
   await expect(shown(page, /enable location/)).toBeHidden();
 

@@ -45,6 +45,8 @@ export function PlaceRows({ list: { cards, count }, position, onLimit, header, t
 
   return (
     <FlashList
+      // It would move its rows and not reorder them, which leaves a keyboard and a screen reader the old order.
+      key={position ? 'nearest' : 'newest'}
       data={cards}
       keyExtractor={keyOf}
       renderItem={({ item }) => (

@@ -22,7 +22,7 @@ import { usePosition } from './position';
 import { PreviewCard } from './PreviewCard';
 
 /** Clear of the buttons at the side and the bar at the foot. */
-const PADDING: Padding = { top: 60, right: 76, bottom: 116, left: 48 };
+const PADDING: Padding = { top: 60, right: 76, bottom: 116, left: 54 };
 /** A cluster that is still whole this close opens as a list. */
 const CLOSEST = 17.5;
 /** The preview card covers about this share of the map, from its foot. */
@@ -77,7 +77,7 @@ export function SavedPinsMap({ filter, onClearFilter }: { filter: PinFilter; onC
 
   function zoom(steps: number): void {
     setRoaming(true);
-    if (view) map.current?.moveTo({ centre: view.centre, zoom: view.zoom + steps });
+    if (view) map.current?.zoomFrom(view, steps);
   }
 
   function pressMarker(id: string): void {

@@ -56,8 +56,8 @@ export interface Zooms {
 export interface MapHandle {
   /** Glides to where all the points are in view. */
   show(points: readonly Point[], zooms?: Zooms): void;
-  /** Glides to exactly this. */
-  moveTo(camera: Camera): void;
+  /** Zooms in, or out for negative steps. Quick presses add up. */
+  zoomFrom(camera: Camera, steps: number): void;
 }
 
 export interface MapProps {

@@ -18,12 +18,17 @@ export function useSteering(
   furthest: number,
   move: (camera: Camera, ms: number) => void,
 ): void {
+  const step = useRef({ zoom: 0, endsAt: 0 });
   useImperativeHandle(ref, () => ({
     show(points, zooms) {
       const camera = size && cameraFor(points, { size, padding, ...zooms }, furthest);
       if (camera) move(camera, GLIDE_MS);
     },
-    moveTo: (camera) => move(camera, STEP_MS),
+    zoomFrom({ centre, zoom }, steps) {
+      const from = Date.now() < step.current.endsAt ? step.current.zoom : zoom;
+      step.current = { zoom: Math.max(furthest, from + steps), endsAt: Date.now() + GLIDE_MS };
+      move({ centre, zoom: step.current.zoom }, STEP_MS);
+    },
   }));
 
   const fitted = useRef<string>(undefined);
