@@ -42,7 +42,9 @@ export async function loadDictionary(): Promise<Dictionary> {
       tokenizer
         .tokenize(name)
         .map((token) => token.reading ?? token.surface_form)
-        .join(''),
+        .join('')
+        .replaceAll('ヶ', 'ガ')
+        .replaceAll('・', ' '),
     piecesOf: (name) =>
       tokenizer
         .getLattice(name)

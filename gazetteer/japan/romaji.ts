@@ -28,4 +28,10 @@ export function signName(kana: string): string {
   return oneLine(spaced).replace(/(?<=^| )[a-z]/g, (first) => first.toUpperCase());
 }
 
+/** The dictionary leaves a rare character as it is. */
+export const isUnread = (reading: string): boolean => /\p{Script=Han}/u.test(reading);
+
+/** A name that could not be read is shown in Japanese, not half in romaji. */
+export const englishName = (reading: string, ja: string): string => (isUnread(reading) ? ja : signName(reading));
+
 export const kanaKey = (kana: string): string => latinKey(signName(kana));

@@ -5,6 +5,7 @@ import { isWithinKm } from '../../src/core/places/gazetteer/places';
 import { ancestorsOf, isLocated, type Entry } from '../entry';
 import { LOANWORDS } from './loanwords';
 import type { Dictionary, Piece } from './readings';
+import { isUnread } from './romaji';
 
 const LOCAL_KM = 15;
 const MOST_GUESSES = 5;
@@ -65,7 +66,8 @@ export function stationReader(places: Entry[], dictionary: Dictionary): (name: s
     for (let start = 0; start < name.length; start++) {
       for (let end = start + 1; end <= name.length; end++) pieces.push(...piecesAt(name, start, end, point));
     }
-    pieces.push({ start: 0, end: name.length, sound: dictionary.read(name), cost: 0.4 * name.length + 0.3 });
+    const sound = dictionary.read(name);
+    if (!isUnread(sound)) pieces.push({ start: 0, end: name.length, sound, cost: 0.4 * name.length + 0.3 });
     return cheapestReadings(name.length, pieces);
   };
 }

@@ -5,7 +5,7 @@ import { nameKey } from '../../src/core/places/gazetteer/words';
 import { addKeys, ancestorsOf, isLocated, newEntry, type Entry, type LocatedEntry } from '../entry';
 import { indexByPoint } from '../geometry';
 import type { Dictionary } from './readings';
-import { kanaKey, signName } from './romaji';
+import { englishName, kanaKey } from './romaji';
 import { stationReader } from './station-readings';
 
 interface Stop {
@@ -72,7 +72,13 @@ export function readStations(areas: Entry[], towns: Entry[], dictionary: Diction
     // Lines that meet, at this station or across the street, in a dense network are the best sign of a busy place.
     const meeting = stopsNear(point, INTERCHANGE_KM).reduce((sum, stop) => sum + stop.lines, lines) / 2;
     const fame = Math.round(meeting * (stopsNear(point, 15).length + 5) * 100);
-    const station = newEntry({ kind: 'station', parent: areaAt(point), ja, en: signName(readings[0] ?? ja), fame });
+    const station = newEntry({
+      kind: 'station',
+      parent: areaAt(point),
+      ja,
+      en: englishName(readings[0] ?? ja, ja),
+      fame,
+    });
     const plain = ja.replace(OPERATOR, '');
     addKeys(station, 'full', [nameKey(ja), nameKey(name), kanaKey(readings[0] ?? '')]);
     addKeys(station, 'other', [...readings.map(kanaKey), nameKey(plain), aside.length > 1 ? nameKey(aside) : '']);

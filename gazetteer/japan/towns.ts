@@ -6,14 +6,14 @@ import type { PostalArea } from './areas';
 import type { GeoloniaArea } from './geolonia';
 import type { Name } from './postal';
 import type { Dictionary } from './readings';
-import { kanaKey, latinKey, signName } from './romaji';
+import { englishName, kanaKey, latinKey } from './romaji';
 import { surveyed, surveyOf } from './survey';
 
 /** A merged town keeps the name of the municipality that it was in, as 朝日町甘久 does. */
 const MERGED = { kanji: /^(.{2,}?町)(.{2,})$/, kana: /^(.{2,}?(?:チョウ|マチ))(.{2,})$/ };
 
 function townNamed(parent: Entry, { kanji, kana }: Name): Entry {
-  const town = newEntry({ kind: 'town', parent, ja: kanji, kana, en: signName(kana) });
+  const town = newEntry({ kind: 'town', parent, ja: kanji, kana, en: englishName(kana, kanji) });
   addKeys(town, 'full', [nameKey(kanji), latinKey(town.en)]);
   return town;
 }
