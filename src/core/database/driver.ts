@@ -18,6 +18,10 @@ function tablesWrittenBy(sql: string): Table[] {
   return verb === 'delete' ? [table, ...(CASCADES[table] ?? [])] : [table];
 }
 
+/** nitro-sqlite reads a text only up to its first NUL. */
+const storable = (value: SqlValue): SqlValue =>
+  typeof value === 'string' && value.includes('\0') ? value.replaceAll('\0', '\ufffd') : value;
+
 export async function rollBack(connection: SqlConnection): Promise<void> {
   // After a full disk or an I/O error SQLite has rolled back already, and the error to report is that one.
   await connection.execute('rollback').catch(() => undefined);
@@ -30,7 +34,7 @@ export function createDriver(connection: SqlConnection, announce: (tables: Reado
   const session: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
       for (const table of tablesWrittenBy(sql)) written.add(table);
-      return { rows: (await connection.execute(sql, parameters as SqlValue[])) as Row[] };
+      return { rows: (await connection.execute(sql, (parameters as SqlValue[]).map(storable))) as Row[] };
     },
     streamQuery() {
       throw new Error('SQLite results are not streamed.');

@@ -10,5 +10,11 @@ export function shorten(text: string, limit: number): string {
     .trimEnd()}…`;
 }
 
+/** NUL and half a character, which SQLite's drivers and its JSON functions each read differently. */
+const UNSTORABLE = /[\0\ud800-\udfff]/gu;
+
 /** A tag as it is stored: of ordinary width, in lower case, with no leading #. Tags are the same if they fold alike. */
-export const tagName = (typed: string): string => oneLine(typed.normalize('NFKC').replace(/^[#\s]+/, '')).toLowerCase();
+export const tagName = (typed: string): string =>
+  oneLine(typed.normalize('NFKC').replace(/^[#\s]+/, ''))
+    .toLowerCase()
+    .replace(UNSTORABLE, '\ufffd');
