@@ -76,10 +76,10 @@ export async function openApp(ports: Ports, entitlements?: EntitlementService): 
     api: bind(core),
     idle: background.idle,
     async close() {
-      core.undoable.forEach(({ timer }) => clearTimeout(timer));
       await background.stop();
       // Waits its turn on the connection, so that a transaction under way commits first.
       await core.db.connection().execute(() => ports.database.close());
+      core.undoable.forEach(({ timer }) => clearTimeout(timer));
     },
   };
 }

@@ -8,9 +8,11 @@ import type { Ports } from '../ports';
 
 /** A deletion that can still be undone. It lives in memory: no Undo outlasts the app. */
 export interface Undoable {
-  restore(tx: Db): Promise<void>;
-  /** Ends the chance to undo, and frees what was kept for it. */
-  expire(): Promise<void>;
+  /** The names of its pictures, which are kept until it has expired. */
+  images: Set<string>;
+  /** Missing while the deletion itself still waits for its turn. */
+  restore?(tx: Db): Promise<void>;
+  undoing?: Promise<void>;
   timer?: ReturnType<typeof setTimeout>;
 }
 

@@ -27,6 +27,7 @@ export async function deleteAllData(core: Core): Promise<void> {
   await expireDeletions(core);
   for (const { id } of await core.shares.list()) await core.shares.remove(id);
   await sweepImages(core);
-  // Deleted rows stay readable in the file's free pages until it is rebuilt.
-  await sql`vacuum`.execute(core.db);
+  // Deleted rows stay readable in the file's free pages until it is rebuilt. That needs room on the disk, and failing
+  // for want of it must not report that nothing was deleted.
+  await sql`vacuum`.execute(core.db).catch(core.faults.emit);
 }

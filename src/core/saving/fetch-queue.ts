@@ -1,7 +1,7 @@
 import type { Db } from '../database/schema';
 import type { Ports } from '../ports';
 import { createChore, type Chore } from './chore';
-import { readDueJob, readNextDueAt, type FetchJob } from './fetch-jobs';
+import { LONGEST_WAIT_MS, makeAllDue, readDueJob, readNextDueAt, type FetchJob } from './fetch-jobs';
 
 const AT_ONCE = 4;
 /** Imports never fill the queue, so that the user's own save starts at once. */
@@ -67,7 +67,11 @@ export function createFetchQueue(
       running.set(job, start(job));
     }
     const dueAt = await readNextDueAt(db, now);
-    if (dueAt !== null) dispatcher.wakeIn(dueAt - now);
+    if (dueAt === null) return;
+    if (dueAt - clock.now() <= LONGEST_WAIT_MS) return dispatcher.wakeIn(dueAt - now);
+    // The clock has been set back. A timer for over 24 days would fire at once, again and again.
+    await makeAllDue(db);
+    dispatcher.wake();
   }, onError);
 
   return {

@@ -9,11 +9,21 @@ export function useDeleteItems(): (ids: string[], remove?: (api: Api) => Promise
   const t = useT();
   const act = useAct();
   const toast = useToast();
+
+  function offerUndo(deletionId: string, text: string): void {
+    toast({ text, action: { label: t('common.undo'), run: () => void undo(deletionId, text) }, ms: UNDO_MS });
+  }
+
+  /** An Undo that storage failed is offered again, since nothing else can bring the items back. */
+  async function undo(deletionId: string, text: string): Promise<void> {
+    const outcome = await act((api) => api.undoDeletion(deletionId));
+    if (!outcome.ok && outcome.problem.code !== 'undoExpired') offerUndo(deletionId, text);
+  }
+
   return async (ids, remove = (api) => api.deleteItems(ids)) => {
     const outcome = await act(remove);
     if (!outcome.ok) return false;
-    const undo = { label: t('common.undo'), run: () => void act((api) => api.undoDeletion(outcome.value)) };
-    toast({ text: t('home.deleted', { count: ids.length }), action: undo, ms: UNDO_MS });
+    offerUndo(outcome.value, t('home.deleted', { count: ids.length }));
     return true;
   };
 }

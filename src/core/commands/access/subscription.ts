@@ -1,5 +1,6 @@
 import { readAccess, writeEntitlement } from '../../access/access';
 import type { Entitlement, PurchaseOutcome, SubscriptionPlan } from '../../access/entitlement';
+import type { Db } from '../../database/schema';
 import { Refusal } from '../../refusal';
 import { transact, type Core } from '../core';
 
@@ -25,10 +26,18 @@ export function cacheEntitlement(core: Core, entitlement: Entitlement): Promise<
   return transact(core, 'free', ({ tx, now }) => writeEntitlement(tx, entitlement, now));
 }
 
+const readCache = async (db: Db): Promise<string> =>
+  JSON.stringify(await db.selectFrom('entitlement').selectAll().execute());
+
 /** If the service cannot be reached the cache stays as it is, and counts for seven days from its last answer. */
 export async function refreshEntitlement(core: Core, timeoutMs = SERVICE_TIMEOUT_MS): Promise<void> {
+  const before = await readCache(core.db);
   const entitlement = await fromService(core.entitlements.current(), timeoutMs).catch(() => null);
-  if (entitlement) await cacheEntitlement(core, entitlement);
+  if (!entitlement) return;
+  await transact(core, 'free', async ({ tx, now }) => {
+    // Coming back from a store's payment sheet starts a refresh, whose slow answer must not cancel the purchase.
+    if ((await readCache(tx)) === before) await writeEntitlement(tx, entitlement, now);
+  });
 }
 
 /** A subscriber who was away for over a week must not meet the Paywall before the service has been asked. */

@@ -12,6 +12,7 @@ import { transact, type Core } from '../core';
 import { downloadImage } from '../items/images';
 import { readLanguage } from '../language';
 import { offerFindings } from '../organize/offers';
+import { admitWaiting } from '../saving/admit';
 import { mergeDuplicates } from './merge-duplicates';
 
 /** Walls are among them, since Instagram raises one when it has been asked too often. */
@@ -90,6 +91,8 @@ export async function runFetchJob(core: Core, job: FetchJob): Promise<void> {
   // That was not the page's fault, so the item stays pending and its job is run again.
   if (interrupted && 'problem' in result) return;
   const coverJob = await recordResult(core, job, result);
+  // A short link that has merged into its duplicate leaves a free slot.
+  if (result.resolvedUrl !== item.url) await admitWaiting(core);
   // Failing again brings no new text, and must not bring back an offer that was dismissed.
   const isNews = 'preview' in result || job.attempts === 0;
   await Promise.all([coverJob && fetchCover(core, coverJob), isNews && offerFindings(core, job.itemId)]);

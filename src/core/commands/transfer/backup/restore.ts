@@ -65,7 +65,7 @@ async function restore(core: Core, backup: Backup, mode: RestoreMode, watcher: W
       checkCancelled(watcher);
       return count;
     });
-    await expireDeletions(core).catch(core.faults.emit);
+    await expireDeletions(core);
     return added;
   } finally {
     core.heldImages.delete(held);
