@@ -62,8 +62,8 @@ test('a link past the length limit is left out whole, never cut short', () => {
   expect(extractLinks(`https://a.test/${'x'.repeat(9000)} https://b.test`)).toEqual(['https://b.test']);
 });
 
-test('whatever the text, every result is a web link that stands in it, in order', () => {
-  fc.assert(
+test('whatever the text, every result is a web link that stands in it, in order', async () => {
+  await fc.assert(
     fc.property(linkLikeText, (text) => {
       let position = 0;
       for (const link of extractLinks(text)) {
@@ -77,10 +77,10 @@ test('whatever the text, every result is a web link that stands in it, in order'
   );
 });
 
-test('links survive any separator and any brackets', () => {
+test('links survive any separator and any brackets', async () => {
   const link = fc.stringMatching(/^https:\/\/[a-z]{1,8}\.test\/[\w/-]{0,12}[a-z\d]$/);
   const frame = fc.constantFrom(' | ', '\n|\n', '「|」', '(|)', '見て|です。', '✨|✨', '"|",', '\u202a|\u202c');
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(fc.tuple(link, frame)), (parts) => {
       const text = parts.map(([url, round]) => round.replace('|', url)).join('');
       expect(extractLinks(text)).toEqual(parts.map(([url]) => url));

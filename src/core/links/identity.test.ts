@@ -74,11 +74,11 @@ test('different pages are never merged', () => {
   expect(keys.filter((key, i) => keys.indexOf(key) !== i)).toEqual([]);
 });
 
-test('on an unknown site, links are the same exactly when their path and values are', () => {
+test('on an unknown site, links are the same exactly when their path and values are', async () => {
   const word = fc.string({ unit: fc.constantFrom(...'aA%2F/&=+ ?#茶'), minLength: 1, maxLength: 2 });
   const link = ([path, value]: string[]) =>
     `https://a.test/${encodeURIComponent(path!)}?id=${encodeURIComponent(value!)}`;
-  fc.assert(
+  await fc.assert(
     fc.property(fc.tuple(word, word), fc.tuple(word, word), (a, b) => {
       expect(linkIdentity(link(a)) === linkIdentity(`${link(b)}&utm_source=x`)).toBe(link(a) === link(b));
       expect(linkIdentity(link(a))).toBe(linkIdentity(`${link(a)}&utm_source=x`));
@@ -87,8 +87,8 @@ test('on an unknown site, links are the same exactly when their path and values 
   );
 });
 
-test('any text has a key', () => {
-  fc.assert(
+test('any text has a key', async () => {
+  await fc.assert(
     fc.property(linkLikeText, (text) => linkIdentity(text).length > 0),
     { seed: 1, numRuns: 1500 },
   );

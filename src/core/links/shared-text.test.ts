@@ -98,8 +98,8 @@ test('a long text keeps every link, within the limits', () => {
   expect([links[0]?.text.length, links[0]?.title?.length]).toEqual([LIMITS.description, LIMITS.title]);
 });
 
-test('whatever is shared, the links are distinct web links', () => {
-  fc.assert(
+test('whatever is shared, the links are distinct web links', async () => {
+  await fc.assert(
     fc.property(linkLikeText, linkLikeText, (text, subject) => {
       const urls = readSharedText(text, subject).links.map(({ url }) => url);
       expect(urls.filter(isWebLink)).toEqual(urls);

@@ -19,8 +19,8 @@ const { thing } = fc.letrec((tie) => ({
   thing: fc.dictionary(fc.constantFrom(...keys), tie('value'), { maxKeys: 8 }),
 }));
 
-test('any markup or bytes give web addresses and real points, and throw nothing', () => {
-  fc.assert(
+test('any markup or bytes give web addresses and real points, and throw nothing', async () => {
+  await fc.assert(
     fc.property(fc.oneof(soup, thing.map(jsonLd), fc.uint8Array()), (html) => {
       const preview = read(html);
       for (const url of preview?.imageUrls ?? []) expect(url).toMatch(/^https?:\/\//);
@@ -37,8 +37,8 @@ test.each(['<', '<img ', '<meta og: ', '<!--', '<script></', '<svg/>', '<div ite
   },
 );
 
-test('a title survives whatever follows it', () => {
-  fc.assert(
+test('a title survives whatever follows it', async () => {
+  await fc.assert(
     fc.property(soup, (rest) => {
       expect(read(`<title>喫茶つき</title>${rest}`)?.title).toBe('喫茶つき');
     }),

@@ -59,8 +59,8 @@ const leastByTrial = (from: Point, rest: Point[]): number =>
         ),
       );
 
-it('finds the order that trying them all finds', () =>
-  fc.assert(
+it('finds the order that trying them all finds', async () =>
+  await fc.assert(
     fc.property(points(8), (stops) => {
       expect(lengthOf(shortestOrder(stops).map((i) => stops[i]))).toBeCloseTo(
         leastByTrial(stops[0], stops.slice(1)),
@@ -70,8 +70,8 @@ it('finds the order that trying them all finds', () =>
     { seed: 1, numRuns: 60 },
   ));
 
-it('keeps every stop, the first one first, and never makes a route longer', () =>
-  fc.assert(
+it('keeps every stop, the first one first, and never makes a route longer', async () =>
+  await fc.assert(
     fc.property(points(30), (stops) => {
       const order = shortestOrder(stops);
       expect(order[0]).toBe(0);

@@ -33,8 +33,8 @@ test.each([
   expect(unwrapCaption(text)).toBeNull();
 });
 
-test('gives back any caption as it was written', () => {
-  fc.assert(
+test('gives back any caption as it was written', async () => {
+  await fc.assert(
     fc.property(fc.string(), (caption) => {
       expect(unwrapCaption(`Tsuki on Instagram: "${caption}"`)?.caption).toBe(caption.trim());
     }),

@@ -62,13 +62,13 @@ test('a point is finite, in range and not 0,0', () => {
   expect([pointOf(0, 0), pointOf(NaN, 1), pointOf(1, Infinity), pointOf(91, 1)]).toEqual([null, null, null, null]);
 });
 
-test('any position reads back from degrees, minutes and seconds', () => {
+test('any position reads back from degrees, minutes and seconds', async () => {
   const spell = (seconds: number, letters: string) => {
     const size = Math.abs(seconds);
     return `${Math.floor(size / 3600)}°${Math.floor(size / 60) % 60}'${size % 60}"${letters[Number(seconds < 0)]}`;
   };
   const seconds = (degrees: number) => fc.integer({ min: -degrees * 3600, max: degrees * 3600 }).filter(Boolean);
-  fc.assert(
+  await fc.assert(
     fc.property(seconds(90), seconds(180), (lat, lng) => {
       expect(parseCoordinates(`${spell(lat, 'NS')} ${spell(lng, 'EW')}`)).toEqual(near(lat / 3600, lng / 3600));
     }),

@@ -98,8 +98,8 @@ test.each([
   expect(metres > 100 && metres < 800).toBe(shifted);
 });
 
-test('whatever the link, a pin is a valid point', () => {
-  fc.assert(
+test('whatever the link, a pin is a valid point', async () => {
+  await fc.assert(
     fc.property(linkLikeText, (text) => {
       const pin = readMapLink(text)?.pin;
       return !pin || pointOf(pin.lat, pin.lng) !== null;

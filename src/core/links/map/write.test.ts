@@ -21,14 +21,14 @@ test('two shops on one point are different links', () => {
   expect(linkIdentity(mapLinkTo({ name: 'Tea', pin }))).not.toBe(linkIdentity(mapLinkTo({ name: 'Soba', pin })));
 });
 
-test('any named point reads back, also out of a message', () => {
+test('any named point reads back, also out of a message', async () => {
   const degrees = (max: number) =>
     fc
       .integer({ min: -max * 1e7, max: max * 1e7 })
       .filter(Boolean)
       .map((n) => n / 1e7);
   const name = fc.string({ unit: fc.constantFrom(...'a茶&#%+(),@.*🍵'), minLength: 1 });
-  fc.assert(
+  await fc.assert(
     fc.property(degrees(90), degrees(180), name, (lat, lng, name) => {
       const place = { name, pin: { lat, lng, precision: 'exact' as const } };
       expect(extractLinks(`See ${mapLinkTo(place)}.`).map(readMapLink)).toEqual([place]);

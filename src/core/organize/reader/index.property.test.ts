@@ -37,8 +37,8 @@ const post = fc.record({ title: text, description: text, note: text });
 const seeded = { seed: 5, numRuns: 200 };
 const letters = (words: string) => words.normalize('NFKC').replace(/[^\p{L}\p{N}]/gu, '');
 
-it('gives only names and addresses that the post holds', () => {
-  fc.assert(
+it('gives only names and addresses that the post holds', async () => {
+  await fc.assert(
     fc.property(post, (written) => {
       const whole = letters(Object.values(written).join('\n'));
       for (const { shopName, address } of readPost(written).places) {
@@ -51,8 +51,8 @@ it('gives only names and addresses that the post holds', () => {
   );
 });
 
-it('gives at most five distinct tags, ready to store', () => {
-  fc.assert(
+it('gives at most five distinct tags, ready to store', async () => {
+  await fc.assert(
     fc.property(post, (written) => {
       const { tags } = readPost(written);
       expect(tags.length).toBeLessThanOrEqual(5);
@@ -63,8 +63,8 @@ it('gives at most five distinct tags, ready to store', () => {
   );
 });
 
-it('reads Windows line ends and invisible characters as it reads clean text', () => {
-  fc.assert(
+it('reads Windows line ends and invisible characters as it reads clean text', async () => {
+  await fc.assert(
     fc.property(text, (description) => {
       const messy = description.replace(/\n/g, '\u2061\r\n');
       expect(readPost({ title: '', description: messy, note: '' })).toEqual(

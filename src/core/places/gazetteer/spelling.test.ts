@@ -30,9 +30,9 @@ test('different names keep different keys', () => {
   expect(romajiKey('ohara')).not.toBe(romajiKey('oara'));
 });
 
-test('kanji numbers read back', () => {
+test('kanji numbers read back', async () => {
   const number = fc.integer({ min: 1, max: 99 });
-  fc.assert(
+  await fc.assert(
     fc.property(number, (n) => fromKanjiNumber(toKanjiNumber(n)) === n),
     { seed: 4 },
   );
