@@ -1,7 +1,10 @@
 import type { Db } from './schema';
 
-/** Deletes every row that the user made. Foreign keys take the rows that hang on these. */
+/** Tables that hang on items go first, each in its own order: foreign keys would take their rows one item at a time. */
+const TABLES = ['plans', 'tags', 'fetchJobs', 'images', 'linkIdentities', 'itemSearch', 'items', 'inbox'] as const;
+
+/** Deletes every row that the user made. */
 export async function emptyLibrary(db: Db): Promise<void> {
-  for (const table of ['plans', 'tags', 'items', 'inbox'] as const) await db.deleteFrom(table).execute();
+  for (const table of TABLES) await db.deleteFrom(table).execute();
   await db.deleteFrom('genres').where('builtIn', '=', 0).execute();
 }

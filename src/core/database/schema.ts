@@ -81,7 +81,8 @@ export interface Schema {
   /** Stored copies of an item's pictures. Items made from one post share files. */
   images: { itemId: string; url: string; name: string };
   genres: { id: string; name: string; folded: string; builtIn: Flag; colour: string; sortOrder: number };
-  tags: { id: string; name: string; folded: string };
+  /** Triggers keep `uses` at the number of a tag's items. */
+  tags: { id: string; name: string; folded: string; uses: Generated<number> };
   itemTags: { itemId: string; tagId: string };
   plans: { id: string; name: string; date: Day | null; createdAt: Instant };
   planStops: { planId: string; itemId: string; position: number; visited: Flag };

@@ -18,22 +18,7 @@ export interface Tagging {
 
 /** Every tag, the most used first. */
 export const readTags = (db: Db): Promise<Tag[]> =>
-  db
-    .selectFrom('tags')
-    .select((eb) => [
-      'id',
-      'name',
-      eb
-        .selectFrom('itemTags')
-        .select(eb.fn.countAll<number>().as('n'))
-        .whereRef('tagId', '=', 'tags.id')
-        .$asScalar()
-        .$notNull()
-        .as('count'),
-    ])
-    .orderBy('count', 'desc')
-    .orderBy('name')
-    .execute();
+  db.selectFrom('tags').select(['id', 'name', 'uses as count']).orderBy('uses', 'desc').orderBy('name').execute();
 
 export const readTaggings = (db: Db, itemIds: readonly string[]): Promise<Tagging[]> =>
   db
@@ -76,10 +61,7 @@ export async function addTaggings(db: Db, taggings: readonly Tagging[], newId: (
 
 /** A tag exists while some item has it. */
 export async function removeUnusedTags(db: Db): Promise<void> {
-  await db
-    .deleteFrom('tags')
-    .where((eb) => eb.not(eb.exists(eb.selectFrom('itemTags').select('tagId').whereRef('tagId', '=', 'tags.id'))))
-    .execute();
+  await db.deleteFrom('tags').where('uses', '=', 0).execute();
 }
 
 export async function replaceTags(

@@ -55,6 +55,8 @@ export const first: readonly string[] = [
   `create index itemsByDate on items (eventDate, genreId) where eventDate is not null`,
   `create index itemsByPin on items (lat, lng, genreId, toVisit, id) where lat is not null`,
   `create index itemsToVisit on items (createdAt) where toVisit = 1`,
+  `create index itemsUnpinned on items (createdAt, needsGeocoding, pinOrigin)
+    where lat is null and (address is not null or shopName is not null)`,
   `create index itemsToGeocode on items (createdAt) where needsGeocoding = 1`,
   `create index itemsAwaitingAi on items (seq) where aiStatus = 'pending'`,
 
@@ -76,13 +78,20 @@ export const first: readonly string[] = [
   ) strict`,
   `create index imagesByName on images (name)`,
 
-  `create table tags (id text primary key, name text not null, folded text not null unique) strict`,
+  `create table tags (
+    id text primary key,
+    name text not null,
+    folded text not null unique,
+    uses integer not null default 0
+  ) strict`,
   `create table itemTags (
     itemId text not null references items (id) on delete cascade,
     tagId text not null references tags (id) on delete cascade,
     primary key (itemId, tagId)
   ) strict, without rowid`,
   `create index itemTagsByTag on itemTags (tagId)`,
+  `create trigger tagUsed after insert on itemTags begin update tags set uses = uses + 1 where id = new.tagId; end`,
+  `create trigger tagDropped after delete on itemTags begin update tags set uses = uses - 1 where id = old.tagId; end`,
 
   `create table plans (id text primary key, name text not null, date text, createdAt integer not null) strict`,
   `create table planStops (
