@@ -27,6 +27,25 @@
         display: flex;
         flex-direction: column;
       }
+      :where(:focus-visible) {
+        outline: 2px solid light-dark(#b5472a, #f0916f);
+        outline-offset: 2px;
+      }
+      /* A screen's title takes the focus when the screen opens, but is no control. */
+      h1:focus {
+        outline: none;
+      }
+      div:has(> [data-list-cell]) {
+        reading-flow: source-order;
+      }
+      /* Japanese has no spaces, and would otherwise break in the middle of a word. */
+      html:lang(ja) {
+        line-break: strict;
+        word-break: auto-phrase;
+      }
+      h2 {
+        text-wrap-style: balance;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #1c1917;

@@ -23,7 +23,7 @@ test('acceptance 9: at the free limit a share opens the Paywall, and waits', asy
 
   await button(page, '1 link is waiting for room').click();
   await expect(shown(page, samples.restaurant)).toBeVisible();
-  await button(page, 'See plans').click();
+  await button(page, 'See Premium').click();
   await button(page, 'Subscribe').click();
   await expect(heading(page, 'No links are waiting')).toBeVisible();
   await button(page, 'Back').click();

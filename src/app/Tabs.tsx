@@ -5,6 +5,7 @@ import Map from 'lucide-react-native/icons/map';
 import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../i18n';
 import { HomeScreen } from '../screens/home/HomeScreen';
@@ -21,6 +22,13 @@ const Tab = createBottomTabNavigator<TabRoutes>();
 const ICONS = { Home: House, Map, Calendar: CalendarDays, Plans: Route, Settings };
 const BAR_HEIGHT = 58;
 const RAIL_WIDTH = 200;
+
+const styles = StyleSheet.create({
+  label: { fontFamily: 'System', fontWeight: '600' },
+  inRail: { fontSize: 15, lineHeight: 20 },
+  // It may use its tab's padding, which カレンダー needs on a small phone.
+  inBar: { fontSize: 11, lineHeight: 15, maxWidth: '120%', marginHorizontal: -5 },
+});
 
 export function Tabs(): ReactElement {
   const t = useT();
@@ -40,7 +48,7 @@ export function Tabs(): ReactElement {
         tabBarInactiveTintColor: colours.muted,
         tabBarActiveBackgroundColor: wide ? colours.accentSoft : undefined,
         tabBarAllowFontScaling: false,
-        tabBarLabelStyle: { fontSize: wide ? 15 : 11, lineHeight: wide ? 20 : 15, fontWeight: '600' },
+        tabBarLabelStyle: [styles.label, wide ? styles.inRail : styles.inBar],
         tabBarStyle: wide ? { minWidth: RAIL_WIDTH, width: RAIL_WIDTH } : { height: BAR_HEIGHT + bottom },
       })}
     >

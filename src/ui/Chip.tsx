@@ -18,7 +18,14 @@ interface Props {
 }
 
 const useStyles = themed((colours) => ({
-  target: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    outlineOffset: -2,
+  },
   pill: {
     minHeight: 36,
     flexDirection: 'row',

@@ -11,8 +11,9 @@ interface Props extends Omit<TextInputProps, 'style' | 'multiline'> {
   error?: string | null;
   /** Makes it a text area that is at least this many lines high. */
   lines?: number;
-  variant?: 'body' | 'title';
-  round?: boolean;
+  variant?: 'body' | 'strong' | 'title';
+  /** `ruled` is a line in a journal to write on, with no box. */
+  shape?: 'box' | 'round' | 'ruled';
   leading?: ReactNode;
   trailing?: ReactNode;
 }
@@ -21,18 +22,17 @@ interface Props extends Omit<TextInputProps, 'style' | 'multiline'> {
 const GROWS = { fieldSizing: 'content' };
 
 const useStyles = themed((colours) => ({
-  box: {
+  frame: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingLeft: space.md,
-    borderRadius: radius.sm,
-    borderWidth: 1,
     borderColor: colours.hairline,
-    backgroundColor: colours.surface,
   },
-  round: { borderRadius: radius.pill, paddingLeft: space.lg },
-  focused: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
+  box: { paddingLeft: space.md, borderRadius: radius.sm, borderWidth: 1, backgroundColor: colours.surface },
+  round: { paddingLeft: space.lg, borderRadius: radius.pill, borderWidth: 1, backgroundColor: colours.surface },
+  ruled: { borderBottomWidth: 1 },
+  ringed: { borderColor: colours.accent, boxShadow: `0 0 0 1px ${colours.accent}` },
+  underlined: { borderColor: colours.accent, boxShadow: `0 1px 0 ${colours.accent}` },
   invalid: { borderColor: colours.danger },
   // The box shows the focus, so the input's own ring is off.
   input: {
@@ -47,7 +47,8 @@ const useStyles = themed((colours) => ({
     outlineStyle: 'solid',
   },
   body: { fontSize: type.body.fontSize },
-  title: type.title,
+  strong: { fontSize: type.strong.fontSize, fontWeight: type.strong.fontWeight },
+  title: { ...type.title, fontSize: 24, lineHeight: 32 },
 }));
 
 export function Field({
@@ -56,7 +57,7 @@ export function Field({
   error,
   lines,
   variant = 'body',
-  round,
+  shape = 'box',
   leading,
   trailing,
   onFocus,
@@ -66,8 +67,14 @@ export function Field({
   const styles = useStyles();
   const colours = useColours();
   const [focused, setFocused] = useState(false);
+  const focusStyle = shape === 'ruled' ? styles.underlined : styles.ringed;
   const area = lines
-    ? { minHeight: lines * type[variant].lineHeight + 20, maxHeight: 280, ...GROWS, textAlignVertical: 'top' as const }
+    ? {
+        minHeight: Math.max(TOUCH, lines * type[variant].lineHeight + 20),
+        maxHeight: shape === 'ruled' ? undefined : 280,
+        ...GROWS,
+        textAlignVertical: lines > 1 ? ('top' as const) : undefined,
+      }
     : null;
 
   return (
@@ -77,7 +84,7 @@ export function Field({
           {label}
         </Text>
       )}
-      <View style={[styles.box, round && styles.round, focused && styles.focused, error ? styles.invalid : null]}>
+      <View style={[styles.frame, styles[shape], focused && focusStyle, error ? styles.invalid : null]}>
         {leading}
         <TextInput
           {...input}

@@ -1,11 +1,16 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Switch } from './device/Switch';
 import { Icon, type IconShape } from './Icon';
 import { Inline, Stack } from './Stack';
 import { Text, type Tone } from './Text';
-import { radius, space, themed, useColours } from './theme';
-import { Touchable } from './Touchable';
+import { radius, space, themed } from './theme';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const useStyles = themed((colours) => ({
   group: {
@@ -24,6 +29,9 @@ const useStyles = themed((colours) => ({
     gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
+    borderRadius: radius.md,
+    // The group would cut off a focus ring drawn outside the row.
+    outlineOffset: -2,
   },
   trailing: { paddingRight: space.md },
 }));
@@ -55,7 +63,7 @@ export function Group({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-interface RowProps {
+interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked'> {
   title: string;
   detail?: string;
   icon?: IconShape;
@@ -67,7 +75,7 @@ interface RowProps {
   onPress?(): void;
 }
 
-export function Row({ title, detail, icon, leading, trailing, tone, onPress }: RowProps): ReactElement {
+export function Row({ title, detail, icon, leading, trailing, tone, onPress, ...access }: RowProps): ReactElement {
   const styles = useStyles();
   const content = (
     <>
@@ -86,7 +94,7 @@ export function Row({ title, detail, icon, leading, trailing, tone, onPress }: R
   return (
     <Inline gap="none">
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.row}>
+        <Touchable {...access} onPress={() => onPress()} style={styles.row}>
           {content}
         </Touchable>
       ) : (
@@ -97,28 +105,24 @@ export function Row({ title, detail, icon, leading, trailing, tone, onPress }: R
   );
 }
 
+const MARKS = { radio: { on: CircleCheck, off: Circle }, checkbox: { on: SquareCheck, off: Square } };
+
+interface CheckRowProps extends Pick<RowProps, 'title' | 'detail'> {
+  role: keyof typeof MARKS;
+  checked: boolean;
+  onPress(): void;
+}
+
+export function CheckRow({ checked, ...row }: CheckRowProps): ReactElement {
+  const mark = <Icon shape={MARKS[row.role][checked ? 'on' : 'off']} tone={checked ? 'accent' : 'muted'} />;
+  return <Row {...row} aria-checked={checked} leading={mark} trailing={null} />;
+}
+
 interface SwitchRowProps extends Pick<RowProps, 'title' | 'detail' | 'icon'> {
   value: boolean;
   onChange(value: boolean): void;
 }
 
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
-  const { accent, outline, surface } = useColours();
-  // The browser's Switch names its thumb's two colours apart.
-  const thumb = { thumbColor: surface, activeThumbColor: surface };
-  return (
-    <Row
-      {...row}
-      trailing={
-        <Switch
-          aria-label={row.title}
-          value={value}
-          onValueChange={onChange}
-          trackColor={{ true: accent, false: outline }}
-          {...thumb}
-          hitSlop={space.md}
-        />
-      }
-    />
-  );
+  return <Row {...row} trailing={<Switch label={row.title} value={value} onChange={onChange} />} />;
 }

@@ -19,6 +19,8 @@ export interface Toast {
   text: string;
   action?: { label: string; run(): void };
   ms?: number;
+  /** Takes it away early, once what it says no longer holds. */
+  signal?: AbortSignal;
 }
 
 const PLAIN_MS = 4000;
@@ -50,6 +52,7 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       // A new toast replaces plain ones, but takes no Undo away.
       setToasts((all) => [...all.filter(({ action }) => action), shown].slice(-MOST_SHOWN));
       AccessibilityInfo.announceForAccessibility(toast.text);
+      toast.signal?.addEventListener('abort', () => dismiss(shown));
       setTimeout(() => dismiss(shown), toast.ms ?? (toast.action ? WITH_ACTION_MS : PLAIN_MS));
     },
     [dismiss],

@@ -21,7 +21,7 @@ export const en = {
   free: 'Free plan',
   used: '{{count, number}} of {{limit}} saved',
   over: '{{total, number}} saved, {{count, number}} over the free limit of {{limit}}',
-  seePlans: 'See plans',
+  seePlans: 'See Premium',
   waiting: {
     title: 'Waiting links',
     count_one: '{{count, number}} link is waiting for room',
@@ -84,7 +84,7 @@ export const ja: Translation<typeof en> = {
   free: '無料プラン',
   used: '{{limit}}件中{{count, number}}件を保存済み',
   over: '{{total, number}}件を保存済み（無料枠{{limit}}件を{{count, number}}件超過）',
-  seePlans: 'プランを見る',
+  seePlans: 'プレミアムを見る',
   waiting: {
     title: '保存待ちのリンク',
     count_other: '{{count, number}}件のリンクが空きを待っています',
@@ -100,7 +100,7 @@ export const ja: Translation<typeof en> = {
     title: 'プレミアム',
     headline: '見つけた場所を、ぜんぶ残そう',
     reason: {
-      saves: '無料プランで保存できるのは{{limit}}件までです。リンクはお預かりし、空きができしだい保存します。',
+      saves: '無料プランで保存できるのは{{limit}}件までです。リンクはお預かりし、空きができ次第保存します。',
       ai: 'AI整理はプレミアムの機能です。',
       plans: 'プランの作成と編集はプレミアムの機能です。',
       toVisit: '「行きたい場所」はプレミアムの機能です。',

@@ -18,7 +18,6 @@ export const en = {
   selection: {
     count: '{{count, number}} selected',
     all: 'Select all',
-    none: 'Select none',
     tag: 'Tag',
     genre: 'Genre',
     more: 'More',
@@ -57,7 +56,6 @@ export const ja: Translation<typeof en> = {
   selection: {
     count: '{{count, number}}件を選択中',
     all: 'すべて選択',
-    none: '選択を解除',
     tag: 'タグ',
     genre: 'ジャンル',
     more: 'その他',
@@ -71,7 +69,7 @@ export const ja: Translation<typeof en> = {
     export: '書き出す',
     changed_other: '{{count, number}}件を変更しました',
   },
-  organizeAll: 'まとめて整理',
+  organizeAll: '一括整理',
   exportShown: 'この結果を書き出す',
   deleted_other: '{{count, number}}件を削除しました',
 };

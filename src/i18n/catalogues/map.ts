@@ -35,7 +35,7 @@ export const en = {
   directions: 'Directions',
   copyAddress: 'Copy address',
   lookUp: 'Look up',
-  lookUpInFull: 'Look up in Google Maps',
+  lookUpInFull: 'Look up in {{app}}',
   lookingUp: 'Looking up the address…',
   notFound: {
     title: 'Location not found',
@@ -117,7 +117,7 @@ export const ja: Translation<typeof en> = {
   noMap: 'マップを表示できません',
   noWebGl:
     'このブラウザではWebGLが無効です。設定でグラフィックアクセラレーションを有効にするか、別のブラウザをお使いください。',
-  noKey: 'このアプリはGoogleマップのキーなしでビルドされています。ピンは保存されており、経路案内も使えます。',
+  noKey: 'このアプリはGoogle マップのキーなしでビルドされています。ピンは保存されており、経路案内も使えます。',
   offline: 'オフラインのため、道路は表示されないことがあります。',
   empty: {
     title: '保存したスポットがここに並びます',
@@ -146,7 +146,7 @@ export const ja: Translation<typeof en> = {
   directions: '経路',
   copyAddress: '住所をコピー',
   lookUp: '調べる',
-  lookUpInFull: 'Googleマップで調べる',
+  lookUpInFull: '{{app}}で調べる',
   lookingUp: '住所から位置を調べています…',
   notFound: {
     title: '位置が見つかりません',

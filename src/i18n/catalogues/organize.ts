@@ -150,7 +150,7 @@ export const ja: Translation<typeof en> = {
     filled: '入力済み',
     suggested: '候補あり',
     known: '変更なし',
-    nothing: '見つからず',
+    nothing: '情報なし',
     left: '未整理',
     share: '{{who}}（{{items}}）',
   },

@@ -49,7 +49,7 @@ export const ja: Translation<typeof en> = {
   reading: 'タイトルと画像を取得しています…',
   offline: 'オンラインに戻ったら取得します',
   waitingTitle: '空きを待っています',
-  waiting: '空きができしだい保存します',
+  waiting: '空きができ次第保存します',
   noLink: 'リンクが見つかりませんでした',
   noLinkText: 'アプリの「共有」や「リンクをコピー」から、もう一度お試しください。',
   overflow_other: '残りの{{count, number}}件は未保存です。一度に保存できるのは{{limit}}件までです。',

@@ -63,7 +63,7 @@ export const en = {
 };
 
 export const ja: Translation<typeof en> = {
-  title: '保存の引っ越し',
+  title: 'ほかのアプリからお引っ越し',
   text: 'ほかのアプリから書き出したファイルを選んでください。追加する前に、内容を確認できます。',
   choose: 'ファイルを選ぶ',
   another: '別のファイルを選ぶ',
@@ -105,7 +105,7 @@ export const ja: Translation<typeof en> = {
   running: '取り込んでいます…',
   done_other: '{{count, number}}件を取り込みました',
   fillsIn: 'タイトル・写真・ピンは、アプリを開いている間に少しずつ入ります。',
-  waitingText: '空きができしだい保存されます。',
+  waitingText: '空きができ次第保存されます。',
   seeHome: 'ライブラリを見る',
   seeMap: 'マップで見る',
   last_other: '前回は{{count, number}}件を取り込みました',

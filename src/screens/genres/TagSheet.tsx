@@ -6,12 +6,14 @@ import { useConfirm } from '../../ui/device/Confirm';
 import { Field } from '../../ui/Field';
 import { Section } from '../../ui/Group';
 import { useBusyAct } from '../shared/act';
+import { useConfirmDelete } from '../shared/questions';
 import { Sheet } from '../shared/Sheet';
 import { TagList } from '../shared/TagList';
 
 export function TagSheet({ tag, tags, onClose }: { tag: Tag; tags: Tag[]; onClose(): void }): ReactElement {
   const t = useT();
   const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const [act, busy] = useBusyAct();
   const [name, setName] = useState(tag.name);
   const [error, setError] = useState<string | null>(null);
@@ -36,14 +38,8 @@ export function TagSheet({ tag, tags, onClose }: { tag: Tag; tags: Tag[]; onClos
   }
 
   async function remove(): Promise<void> {
-    const question = {
-      title: t('genres.deleteTag', { name: tag.name }),
-      text: t('genres.deleteTagText'),
-      yes: t('common.delete'),
-      no: t('common.cancel'),
-    };
-    if ((await confirm({ ...question, destructive: true })) && (await act((api) => api.deleteTag(tag.id))).ok)
-      onClose();
+    const sure = await confirmDelete(t('genres.deleteTag', { name: tag.name }), t('genres.deleteTagText'));
+    if (sure && (await act((api) => api.deleteTag(tag.id))).ok) onClose();
   }
 
   const footer = (
@@ -53,7 +49,7 @@ export function TagSheet({ tag, tags, onClose }: { tag: Tag; tags: Tag[]; onClos
     </>
   );
   return (
-    <Sheet title={t('genres.editTag')} onClose={onClose} footer={footer}>
+    <Sheet title={t('genres.editTag')} unsaved={name !== tag.name} onClose={onClose} footer={footer}>
       <Field
         label={t('common.name')}
         value={name}

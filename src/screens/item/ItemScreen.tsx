@@ -1,32 +1,38 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import { hostOf } from '../../core/links/url';
 import { useT } from '../../i18n';
 import { useRefresh } from '../../queries/app';
 import { useRead } from '../../queries/read';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/device/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { IconButton } from '../../ui/IconButton';
+import { Stack } from '../../ui/Stack';
+import { space, useIsWide } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { OrganizeSection } from '../organize/OrganizeSection';
 import { useGoBack, type ScreenProps } from '../routes';
 import { useBusyAct } from '../shared/act';
 import { useDeleteItems } from '../shared/delete-items';
 import { useLeaveGuard } from '../shared/leave-guard';
+import { useConfirmDelete } from '../shared/questions';
 import { Screen } from '../shared/Screen';
 import { Carousel } from './Carousel';
 import { useItemForm } from './form';
-import { ItemFields, TitleField } from './ItemFields';
+import { ItemFields, NoteField, TitleField } from './ItemFields';
 import { PostText } from './PostText';
 import { Source } from './Source';
+
+const styles = StyleSheet.create({ spread: { flexDirection: 'row', gap: space.xxl + space.lg } });
 
 function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deleting: boolean): void }): ReactElement {
   const t = useT();
   const toast = useToast();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
+  const wide = useIsWide();
   const goBack = useGoBack();
   const refresh = useRefresh();
   const deleteItems = useDeleteItems();
@@ -42,13 +48,7 @@ function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deletin
   }
 
   async function remove(): Promise<void> {
-    const question = {
-      title: t('item.deleteTitle'),
-      text: t('item.deleteText'),
-      yes: t('common.delete'),
-      no: t('common.cancel'),
-    };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirmDelete(t('item.deleteTitle'), t('item.deleteText')))) return;
     onDeleting(true);
     if (!(await deleteItems([item.id]))) return onDeleting(false);
     allowLeaving();
@@ -58,16 +58,25 @@ function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deletin
   return (
     <Screen
       title={item.shopName ?? hostOf(item.url)}
+      spread={wide}
       actions={<IconButton icon={Trash} label={t('common.delete')} onPress={remove} />}
       footer={<Button kind="primary" label={t('common.save')} disabled={!form.unsaved} busy={busy} onPress={save} />}
     >
-      <Carousel item={item} />
-      <Source item={item}>
-        <TitleField form={form} />
-      </Source>
-      <OrganizeSection item={item} form={form} />
-      <ItemFields item={item} form={form} />
-      <PostText item={item} />
+      <Stack gap="xl" style={wide && styles.spread}>
+        <Stack gap="lg" fill={wide}>
+          <Carousel item={item} />
+          <Source item={item}>
+            <TitleField form={form} />
+          </Source>
+          <NoteField form={form} />
+          {wide && <PostText item={item} />}
+        </Stack>
+        <Stack gap="xl" fill={wide}>
+          <OrganizeSection item={item} form={form} />
+          <ItemFields item={item} form={form} />
+          {!wide && <PostText item={item} />}
+        </Stack>
+      </Stack>
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { StyleSheet } from 'react-native';
 import type { Item } from '../../core/library/item';
 import type { FetchProblem } from '../../core/pages/result';
 import { useT } from '../../i18n';
+import { useFormatDate } from '../../i18n/dates';
 import { useOnline } from '../../queries/app';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -42,13 +43,17 @@ function FetchNotice({ item }: { item: Item }): ReactElement | null {
   );
 }
 
-/** The item's link, and how its page's fetch stands, under its title. */
+/** What stands round the item's title: the day that it was saved, its link, and how its page's fetch stands. */
 export function Source({ item, children }: { item: Item; children: ReactNode }): ReactElement {
   const t = useT();
+  const formatDate = useFormatDate();
   const openLink = useOpenLink();
   const copy = useCopy();
   return (
-    <Stack gap="xs">
+    <Stack gap="none">
+      <Text variant="caption" tone="muted">
+        {t('item.savedOn', { date: formatDate(item.createdAt, 'full') })}
+      </Text>
       {children}
       <Inline>
         <Touchable role="link" onPress={() => openLink(item.url)} style={styles.link}>

@@ -3,8 +3,8 @@ import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import MapPinPen from 'lucide-react-native/icons/map-pin-pen';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import type { Pin } from '../../core/model';
 import { useT } from '../../i18n';
@@ -29,30 +29,26 @@ const useStyles = themed((colours) => ({
     overflow: 'hidden',
   },
   map: { minHeight: 168 },
-  facts: { padding: space.md, borderTopWidth: StyleSheet.hairlineWidth, borderColor: colours.hairline },
+  writing: { padding: space.md, paddingTop: space.xs },
 }));
 
-function PinCard({ item, pin }: { item: ItemDetail; pin: Pin }): ReactElement {
+function PinMap({ item, pin }: { item: ItemDetail; pin: Pin }): ReactElement {
   const styles = useStyles();
   const marker = usePlaceMarker()(item, pin);
   return (
-    <View style={styles.card}>
-      <PlacesMap
-        interactive={false}
-        markers={[marker]}
-        fit={[pin]}
-        maxZoom={ZOOM_FOR[pin.precision] - 1}
-        style={styles.map}
-      />
-      <View style={styles.facts}>
-        <PinFacts pin={pin} />
-      </View>
-    </View>
+    <PlacesMap
+      interactive={false}
+      markers={[marker]}
+      fit={[pin]}
+      maxZoom={ZOOM_FOR[pin.precision] - 1}
+      style={styles.map}
+    />
   );
 }
 
-/** Detail's part about where the place is. */
-export function PinSection({ item }: { item: ItemDetail }): ReactElement {
+/** Detail's part about where the place is. `children` are the fields for its name and address. */
+export function PinSection({ item, children }: { item: ItemDetail; children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const t = useT();
   const copy = useCopy();
   const directions = useDirections();
@@ -61,25 +57,29 @@ export function PinSection({ item }: { item: ItemDetail }): ReactElement {
   const notFound = !pin && address !== null && !needsGeocoding && item.pinOrigin !== 'user';
 
   return (
-    <Stack gap="xs">
-      {pin && <PinCard item={item} pin={pin} />}
-      {notFound && <Notice icon={MapPinOff} title={t('map.notFound.title')} text={t('map.notFound.text')} />}
-      {!pin && needsGeocoding && (
-        <Text variant="caption" tone="muted" role="status">
-          {t('map.lookingUp')}
-        </Text>
-      )}
-      <ChipWrap>
-        {pin || address ? (
-          <Chip icon={Navigation} label={t('map.directions')} onPress={() => directions(item)} />
-        ) : null}
-        <Chip
-          icon={pin ? MapPinPen : MapPinPlus}
-          label={t(pin ? 'map.adjust.title' : 'map.adjust.add')}
-          onPress={() => navigation.navigate('AdjustPin', { id })}
-        />
-        {address ? <Chip icon={Copy} label={t('map.copyAddress')} onPress={() => copy(address)} /> : null}
-      </ChipWrap>
-    </Stack>
+    <View style={styles.card}>
+      {pin && <PinMap item={item} pin={pin} />}
+      <Stack gap="sm" style={styles.writing}>
+        <View>{children}</View>
+        {pin && <PinFacts pin={pin} />}
+        {notFound && <Notice icon={MapPinOff} title={t('map.notFound.title')} text={t('map.notFound.text')} />}
+        {!pin && needsGeocoding && (
+          <Text variant="caption" tone="muted" role="status">
+            {t('map.lookingUp')}
+          </Text>
+        )}
+        <ChipWrap>
+          {pin || address ? (
+            <Chip icon={Navigation} label={t('map.directions')} onPress={() => directions(item)} />
+          ) : null}
+          <Chip
+            icon={pin ? MapPinPen : MapPinPlus}
+            label={t(pin ? 'map.adjust.title' : 'map.adjust.add')}
+            onPress={() => navigation.navigate('AdjustPin', { id })}
+          />
+          {address ? <Chip icon={Copy} label={t('map.copyAddress')} onPress={() => copy(address)} /> : null}
+        </ChipWrap>
+      </Stack>
+    </View>
   );
 }

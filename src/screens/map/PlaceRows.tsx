@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PlaceList } from '../../core/commands/places/lists';
@@ -6,7 +5,8 @@ import type { Card } from '../../core/library/cards';
 import { hostOf } from '../../core/links/url';
 import type { Point } from '../../core/model';
 import { placeName } from '../../core/plans/place';
-import { COLUMN, space } from '../../ui/theme';
+import { List } from '../../ui/List';
+import { column, space } from '../../ui/theme';
 import { useNavigator } from '../routes';
 import { useGenres } from '../shared/genres';
 import { ItemRow } from '../shared/ItemRow';
@@ -25,13 +25,9 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center', paddingHorizontal: space.lg },
+  column: { ...column, paddingHorizontal: space.lg },
   content: { paddingBottom: space.lg },
 });
-
-const keyOf = (card: Card): string => card.id;
-/** When the order changes, the top of the list is to be seen. */
-const KEEP_POSITION = { disabled: true };
 
 /** Places with their distances. Each leads to its Detail. */
 export function PlaceRows({ list: { cards, count }, position, onLimit, header, trailing }: Props): ReactElement {
@@ -44,11 +40,10 @@ export function PlaceRows({ list: { cards, count }, position, onLimit, header, t
       .join(' · ');
 
   return (
-    <FlashList
-      // It would move its rows and not reorder them, which leaves a keyboard and a screen reader the old order.
+    <List
+      // A new order starts from the top.
       key={position ? 'nearest' : 'newest'}
       data={cards}
-      keyExtractor={keyOf}
       renderItem={({ item }) => (
         <View style={styles.column}>
           <ItemRow
@@ -62,8 +57,6 @@ export function PlaceRows({ list: { cards, count }, position, onLimit, header, t
         </View>
       )}
       onEndReached={() => cards.length < count && onLimit(cards.length * 2)}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={KEEP_POSITION}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.column}
       contentContainerStyle={styles.content}

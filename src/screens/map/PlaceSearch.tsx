@@ -10,7 +10,7 @@ import { useApp, useOnline } from '../../queries/app';
 import { Group, Row } from '../../ui/Group';
 import { Notice } from '../../ui/Notice';
 import { Spinner } from '../../ui/Progress';
-import { COLUMN, space, themed } from '../../ui/theme';
+import { column, space, themed } from '../../ui/theme';
 import { SearchField } from '../shared/SearchField';
 
 /** A link that is being typed is followed only when the typing has paused. */
@@ -29,9 +29,7 @@ interface Props {
 const useStyles = themed((colours) => ({
   fill: { flex: 1 },
   column: {
-    width: '100%',
-    maxWidth: COLUMN,
-    alignSelf: 'center',
+    ...column,
     paddingHorizontal: space.lg,
     paddingBottom: space.sm,
   },

@@ -1,23 +1,17 @@
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ItemEdits } from '../../core/library/edits';
 import type { ReplyPlace } from '../../core/organize/contract';
 import { useT } from '../../i18n';
 import { Button } from '../../ui/Button';
-import { Group, Section } from '../../ui/Group';
-import { Icon } from '../../ui/Icon';
-import { Inline, Stack } from '../../ui/Stack';
-import { Text } from '../../ui/Text';
+import { CheckRow, Group, Section } from '../../ui/Group';
+import { Inline } from '../../ui/Stack';
 import { space } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
-import { Touchable } from '../../ui/Touchable';
 import { useNavigator } from '../routes';
 import { useBusyAct } from '../shared/act';
 
 const styles = StyleSheet.create({
-  place: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
   actions: { justifyContent: 'space-between', marginTop: space.xs },
 });
 
@@ -50,19 +44,9 @@ export function RoundUp({ id, places, unsaved }: Props): ReactElement {
     const key = keyOf(place);
     const checked = keys.includes(key);
     const toggle = (): void => setKeys(checked ? keys.filter((other) => other !== key) : [...keys, key]);
-    return (
-      <Touchable key={key} role="checkbox" aria-checked={checked} onPress={toggle} style={styles.place}>
-        <Icon shape={checked ? SquareCheck : Square} tone={checked ? 'accent' : 'muted'} />
-        <Stack gap="none" fill>
-          <Text variant="strong">{place.shopName ?? place.address}</Text>
-          {place.shopName ? (
-            <Text variant="caption" tone="muted">
-              {place.address ?? t('organize.roundUp.noAddress')}
-            </Text>
-          ) : null}
-        </Stack>
-      </Touchable>
-    );
+    const detail = place.shopName ? (place.address ?? t('organize.roundUp.noAddress')) : undefined;
+    const title = place.shopName ?? place.address ?? '';
+    return <CheckRow key={key} role="checkbox" title={title} detail={detail} checked={checked} onPress={toggle} />;
   }
 
   const count = ticked.length;

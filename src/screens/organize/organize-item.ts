@@ -28,12 +28,17 @@ export function useOrganizeItem(id: string, unsaved: ItemEdits): Organizing {
     return () => void (latest.current = {});
   }, [unsaved]);
 
+  const failure = useRef<AbortController>(null);
+
   async function organize(onDevice = false): Promise<void> {
     setResult(undefined);
+    failure.current?.abort();
     const outcome = await act((api) => api.organizeItem(id, { askConsent, onDevice, unsaved: () => latest.current }));
     if (!outcome.ok) return;
     if (!('problem' in outcome.value)) return setResult(outcome.value);
+    failure.current = new AbortController();
     toast({
+      signal: failure.current.signal,
       text: t(`organize.problem.${outcome.value.problem}`),
       action: { label: t('common.retry'), run: () => void organize() },
     });

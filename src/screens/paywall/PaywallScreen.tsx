@@ -79,7 +79,7 @@ export function PaywallScreen({ route, navigation }: ScreenProps<'Paywall'>): Re
     <Screen kind="modal" title={t('access.paywall.title')} footer={footer}>
       <Stack gap="sm">
         <JournalPicture height={120} />
-        <Text variant="title" centred>
+        <Text variant="title" centred role="heading" aria-level={2}>
           {t('access.paywall.headline')}
         </Text>
         {reason && (

@@ -5,7 +5,7 @@ import { placeName } from '../../core/plans/place';
 import { useT } from '../../i18n';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { COLUMN, space, useIsWide } from '../../ui/theme';
+import { column, space, useIsWide } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
 import { useAct } from '../shared/act';
 import { RouteMap } from './RouteMap';
@@ -29,9 +29,7 @@ const styles = StyleSheet.create({
   panes: { alignItems: 'stretch' },
   side: { flexGrow: 0, flexBasis: 480 },
   content: {
-    width: '100%',
-    maxWidth: COLUMN,
-    alignSelf: 'center',
+    ...column,
     gap: space.md,
     padding: space.lg,
     paddingTop: space.xs,

@@ -1,16 +1,16 @@
 import Copy from 'lucide-react-native/icons/copy';
-import Download from 'lucide-react-native/icons/download';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
+import Upload from 'lucide-react-native/icons/upload';
 import { useState, type ReactElement } from 'react';
 import type { Plan } from '../../core/commands/plans/browse';
 import { useT } from '../../i18n';
 import { Button } from '../../ui/Button';
-import { useConfirm } from '../../ui/device/Confirm';
 import { Group, Row } from '../../ui/Group';
 import { useToast } from '../../ui/Toast';
 import { useGoBack, useNavigator } from '../routes';
 import { useBusyAct } from '../shared/act';
+import { useConfirmDelete } from '../shared/questions';
 import { Sheet } from '../shared/Sheet';
 import { ExportSheet } from '../transfer/ExportSheet';
 import { NameField } from './NameField';
@@ -18,7 +18,7 @@ import { NameField } from './NameField';
 export function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }): ReactElement {
   const t = useT();
   const [act, busy] = useBusyAct();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const toast = useToast();
   const navigation = useNavigator();
   const goBack = useGoBack();
@@ -43,8 +43,7 @@ export function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }): Re
   }
 
   async function remove(): Promise<void> {
-    const question = { title: t('plans.deleteTitle', { name: plan.name }), text: t('plans.deleteText') };
-    if (!(await confirm({ ...question, yes: t('common.delete'), no: t('common.cancel'), destructive: true }))) return;
+    if (!(await confirmDelete(t('plans.deleteTitle', { name: plan.name }), t('plans.deleteText')))) return;
     if ((await act((api) => api.deletePlan(plan.id))).ok) goBack();
   }
 
@@ -53,6 +52,7 @@ export function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }): Re
     return (
       <Sheet
         title={t('plans.rename')}
+        unsaved={name !== plan.name}
         onClose={onClose}
         footer={<Button kind="primary" label={t('common.save')} busy={busy} onPress={rename} />}
       >
@@ -64,7 +64,7 @@ export function PlanMenu({ plan, onClose }: { plan: Plan; onClose(): void }): Re
       <Group>
         <Row icon={Pencil} title={t('plans.rename')} onPress={startRenaming} />
         <Row icon={Copy} title={t('plans.duplicate')} onPress={duplicate} />
-        <Row icon={Download} title={t('plans.export')} onPress={() => setTask('export')} />
+        <Row icon={Upload} title={t('plans.export')} onPress={() => setTask('export')} />
         <Row icon={Trash} tone="danger" title={t('plans.delete')} onPress={remove} />
       </Group>
     </Sheet>

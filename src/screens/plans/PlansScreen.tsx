@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Plus from 'lucide-react-native/icons/plus';
 import Route from 'lucide-react-native/icons/route';
 import type { ReactElement } from 'react';
@@ -7,6 +6,7 @@ import { useT } from '../../i18n';
 import { useRead } from '../../queries/read';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
+import { List } from '../../ui/List';
 import { space } from '../../ui/theme';
 import { Screen } from '../shared/Screen';
 import { PlanCard } from './PlanCard';
@@ -39,16 +39,14 @@ export function PlansScreen(): ReactElement {
       scrolls={false}
       actions={plans?.length ? <Button {...newPlan} style={styles.action} /> : null}
     >
-      <FlashList
+      <List
         data={plans}
         numColumns={columns}
-        keyExtractor={(plan) => plan.id}
         renderItem={({ item }) => (
           <View style={styles.cell}>
             <PlanCard plan={item} />
           </View>
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={plans ? empty : null}
         contentContainerStyle={styles.content}
       />

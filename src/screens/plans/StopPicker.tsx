@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import Flag from 'lucide-react-native/icons/flag';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -14,6 +13,7 @@ import { useCards, useSteadyRead } from '../../queries/read';
 import { Button } from '../../ui/Button';
 import { Chip, ChipStrip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
+import { List, type ListRef } from '../../ui/List';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/theme';
 import { useToast } from '../../ui/Toast';
@@ -40,7 +40,7 @@ export function StopPicker({ stops, onAdd, onClose }: Props): ReactElement {
   const t = useT();
   const toast = useToast();
   const formatDistance = useFormatDistance();
-  const list = useRef<FlashListRef<Candidate>>(null);
+  const list = useRef<ListRef<Candidate>>(null);
   const [filter, setFilter] = useState<ItemFilter>({ pinned: true });
   const [picked, setPicked] = useState<string[]>([]);
   const [busy, setBusy] = useState(false);
@@ -90,7 +90,7 @@ export function StopPicker({ stops, onAdd, onClose }: Props): ReactElement {
   const footer = <Button kind="primary" label={label} disabled={picked.length === 0} busy={busy} onPress={add} />;
 
   return (
-    <Sheet title={t('plans.addStops')} scrolls={false} onClose={onClose} footer={footer}>
+    <Sheet title={t('plans.addStops')} scrolls={false} unsaved={picked.length > 0} onClose={onClose} footer={footer}>
       <Filters genreId={filter.genreId} onChange={setFilter} />
       <ChipStrip>
         {anchors.length > 0 && (
@@ -103,15 +103,11 @@ export function StopPicker({ stops, onAdd, onClose }: Props): ReactElement {
           onPress={() => setFilter({ ...filter, toVisit: filter.toVisit ? undefined : true })}
         />
       </ChipStrip>
-      <FlashList
+      <List
         ref={list}
         data={cards}
-        keyExtractor={(card) => card.id}
         renderItem={row}
         onEndReached={near ? undefined : newest.loadMore}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         ListFooterComponent={near && nearest?.length === MOST_NEARBY ? more : null}
         ListEmptyComponent={cards ? empty : null}
         contentContainerStyle={styles.list}

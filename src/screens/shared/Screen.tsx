@@ -1,15 +1,17 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useT } from '../../i18n';
+import { VisibleContext } from '../../queries/read';
 import { ButtonBar } from '../../ui/Button';
 import { FormScroll, OnKeyboard } from '../../ui/device/Keyboard';
+import { useScreenFocus } from '../../ui/device/page';
 import { IconButton } from '../../ui/IconButton';
 import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
-import { COLUMN, space, themed } from '../../ui/theme';
+import { column, space, themed } from '../../ui/theme';
 import { useGoBack } from '../routes';
 
 interface Props {
@@ -24,15 +26,18 @@ interface Props {
   footer?: ReactNode;
   /** The content is a column that scrolls. Set to false where it fills the screen and scrolls itself, as a list does. */
   scrolls?: boolean;
+  /** The content is two pages side by side, and needs more than a column. */
+  spread?: boolean;
   children?: ReactNode;
 }
 
 const useStyles = themed((colours) => ({
   screen: { flex: 1, backgroundColor: colours.paper },
-  header: { minHeight: 56, paddingHorizontal: space.sm },
+  header: { minHeight: 56, paddingHorizontal: space.sm, paddingVertical: space.xs },
   title: { flex: 1, paddingHorizontal: space.sm },
   body: { flex: 1, minHeight: 0 },
-  column: { width: '100%', maxWidth: COLUMN, alignSelf: 'center' },
+  column,
+  spread: { ...column, maxWidth: 1120 },
   content: { flexGrow: 1, gap: space.xl, padding: space.lg, paddingTop: space.sm },
   footer: { borderTopWidth: 1, borderColor: colours.hairline, backgroundColor: colours.paper },
   footerButtons: { padding: space.md, paddingHorizontal: space.lg },
@@ -46,24 +51,28 @@ export function Screen({
   actions,
   footer,
   scrolls = true,
+  spread,
   children,
 }: Props): ReactElement {
   const t = useT();
   const styles = useStyles();
   const goBack = useGoBack();
   const insets = useSafeAreaInsets();
+  const root = useScreenFocus(useContext(VisibleContext));
+  const width = spread ? styles.spread : styles.column;
   // The tab bar keeps a tab clear of the home bar.
   const paddingBottom = kind === 'tab' ? 0 : insets.bottom;
 
   return (
     <View
+      ref={root}
       role="main"
       style={[
         styles.screen,
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right, paddingBottom },
       ]}
     >
-      <Inline gap="none" style={[styles.header, scrolls && styles.column]}>
+      <Inline gap="none" style={[styles.header, scrolls && width]}>
         {kind === 'page' && <IconButton icon={ArrowLeft} label={t('common.back')} onPress={onBack ?? goBack} />}
         {kind === 'modal' && <IconButton icon={X} label={t('common.close')} onPress={onBack ?? goBack} />}
         <Text
@@ -79,7 +88,7 @@ export function Screen({
         {actions}
       </Inline>
       {scrolls ? (
-        <FormScroll style={styles.body} contentContainerStyle={[styles.column, styles.content]}>
+        <FormScroll style={styles.body} contentContainerStyle={[width, styles.content]}>
           {children}
         </FormScroll>
       ) : (
@@ -87,7 +96,7 @@ export function Screen({
       )}
       {footer ? (
         <OnKeyboard style={styles.footer}>
-          <ButtonBar style={[styles.column, styles.footerButtons]}>{footer}</ButtonBar>
+          <ButtonBar style={[width, styles.footerButtons]}>{footer}</ButtonBar>
         </OnKeyboard>
       ) : null}
     </View>

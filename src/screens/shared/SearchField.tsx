@@ -21,7 +21,7 @@ export function SearchField({ label, value, onChange, autoFocus }: Props): React
       labelHidden
       placeholder={label}
       role="searchbox"
-      round
+      shape="round"
       value={value}
       onChangeText={onChange}
       autoFocus={autoFocus}

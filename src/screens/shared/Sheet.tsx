@@ -11,10 +11,13 @@ import { Inline } from '../../ui/Stack';
 import { Text } from '../../ui/Text';
 import { radius, space, themed, useIsWide } from '../../ui/theme';
 import { ToastHost } from '../../ui/Toast';
+import { useConfirmDiscard } from './questions';
 
 interface Props {
   title: string;
   onClose(): void;
+  /** It holds edits, so closing it by the cross, the backdrop or Back asks first. */
+  unsaved?: boolean;
   footer?: ReactNode;
   /** Set to false for a list, which then fills a tall sheet and scrolls itself. */
   scrolls?: boolean;
@@ -44,12 +47,15 @@ const useStyles = themed((colours) => ({
  * A task on top of a screen; render it to show it. It steps aside while another screen, such as the Paywall, covers
  * its own, so keep what is typed into it in the component that renders it.
  */
-export function Sheet({ title, onClose, footer, scrolls = true, children }: Props): ReactElement | null {
+export function Sheet({ title, onClose, unsaved, footer, scrolls = true, children }: Props): ReactElement | null {
   const t = useT();
   const styles = useStyles();
   const wide = useIsWide();
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
+  const confirmDiscard = useConfirmDiscard();
   if (!useContext(VisibleContext)) return null;
+
+  const close = (): void => (unsaved ? void confirmDiscard().then((yes) => yes && onClose()) : onClose());
 
   return (
     <Modal
@@ -58,16 +64,24 @@ export function Sheet({ title, onClose, footer, scrolls = true, children }: Prop
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onClose}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={close}
     >
-      <AboveKeyboard style={[styles.scrim, wide && styles.centred]}>
-        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      <AboveKeyboard style={[styles.scrim, wide && styles.centred, { paddingTop: top }]}>
+        <Pressable accessible={false} aria-hidden tabIndex={-1} onPress={close} style={StyleSheet.absoluteFill} />
         <View style={[styles.sheet, wide && styles.floating, !scrolls && styles.tall, { paddingBottom: bottom }]}>
           <Inline style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2} style={styles.tall}>
+            <Text
+              variant="title"
+              role="heading"
+              aria-level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={styles.tall}
+            >
               {title}
             </Text>
-            <IconButton icon={X} label={t('common.close')} onPress={onClose} />
+            <IconButton icon={X} label={t('common.close')} onPress={close} />
           </Inline>
           {scrolls ? (
             <ScrollView

@@ -1,5 +1,5 @@
 import { createContext, useCallback, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Modal, ScrollView } from 'react-native';
 import { Button } from '../Button';
 import { Inline, Stack } from '../Stack';
 import { Text } from '../Text';
@@ -11,7 +11,8 @@ const ConfirmContext = createContext<Confirm>(async () => false);
 export const useConfirm = (): Confirm => useContext(ConfirmContext);
 
 const useStyles = themed((colours) => ({
-  scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl, backgroundColor: colours.scrim },
+  scrim: { backgroundColor: colours.scrim },
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: space.xl },
   box: {
     width: '100%',
     maxWidth: 400,
@@ -38,7 +39,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
       {children}
       {asked && (
         <Modal transparent aria-label={asked.title} onRequestClose={() => answer(false)}>
-          <View style={styles.scrim}>
+          <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
             <Stack style={styles.box}>
               <Text variant="title" role="heading" aria-level={2}>
                 {asked.title}
@@ -53,7 +54,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
                 />
               </Inline>
             </Stack>
-          </View>
+          </ScrollView>
         </Modal>
       )}
     </ConfirmContext>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScrollViewProps, ViewProps } from 'react-native';
 import { KeyboardAvoidingView, KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 export { KeyboardProvider } from 'react-native-keyboard-controller';
 
@@ -23,5 +24,11 @@ export function AboveKeyboard({ style, children }: Pick<ViewProps, 'style' | 'ch
 
 /** Rides on top of the keyboard. */
 export function OnKeyboard({ style, children }: Pick<ViewProps, 'style' | 'children'>): ReactElement {
-  return <KeyboardStickyView style={style}>{children}</KeyboardStickyView>;
+  // The keyboard covers the home bar, so the room left for that is given back.
+  const offset = { opened: useSafeAreaInsets().bottom };
+  return (
+    <KeyboardStickyView offset={offset} style={style}>
+      {children}
+    </KeyboardStickyView>
+  );
 }

@@ -1,5 +1,5 @@
-import { useEffect } from 'react';
-import { Appearance, BackHandler } from 'react-native';
+import { useEffect, type Ref } from 'react';
+import { Appearance, BackHandler, type ViewInstance } from 'react-native';
 import type { Scheme } from '../theme';
 
 /** Makes the system's own parts, such as alerts and the keyboard, follow the choice in Settings. */
@@ -18,3 +18,6 @@ export function onBackButton(run: () => void): () => void {
   });
   return () => subscription.remove();
 }
+
+/** A phone moves the focus between screens itself. */
+export const useScreenFocus: (visible: boolean) => Ref<ViewInstance> = () => null;

@@ -1,4 +1,5 @@
-import { useEffect } from 'react';
+import { useEffect, useRef, type Ref } from 'react';
+import type { ViewInstance } from 'react-native';
 import type { Scheme } from '../theme';
 import { colours } from '../theme/colours';
 
@@ -35,4 +36,29 @@ export function onBackButton(run: () => void): () => void {
     void (key === 'Escape' && !document.querySelector('[aria-modal]') && run());
   window.addEventListener('keydown', onKey);
   return () => window.removeEventListener('keydown', onKey);
+}
+
+const isDrawn = (element: Element | null): element is HTMLElement =>
+  element !== null && element !== document.body && element.getClientRects().length > 0;
+
+/**
+ * A browser drops the focus when the screen that had it is hidden. Give the result to a screen's root: on opening its
+ * title takes the focus, and on coming back the control that had it.
+ */
+export function useScreenFocus(visible: boolean): Ref<ViewInstance> {
+  const root = useRef<ViewInstance>(null);
+  const last = useRef<Element>(null);
+  useEffect(() => {
+    const screen = root.current as unknown as HTMLElement | null;
+    if (!visible || !screen) return undefined;
+    if (!isDrawn(document.activeElement)) {
+      const title = screen.querySelector('h1');
+      title?.setAttribute('tabindex', '-1');
+      (isDrawn(last.current) ? last.current : title)?.focus({ preventScroll: true });
+    }
+    const remember = (): void => void (last.current = document.activeElement);
+    screen.addEventListener('focusin', remember);
+    return () => screen.removeEventListener('focusin', remember);
+  }, [visible]);
+  return root;
 }

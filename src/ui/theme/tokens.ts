@@ -7,6 +7,8 @@ export const radius = { sm: 10, md: 16, lg: 24, pill: 999 } as const;
 export const TOUCH = 44;
 /** The widest that a form or a text gets. */
 export const COLUMN = 680;
+/** Keeps a form or a text to that width, in the middle. */
+export const column = { width: '100%', maxWidth: COLUMN, alignSelf: 'center' } as const;
 /** From this window width, screens are laid out for a desk. */
 export const WIDE = 900;
 

@@ -1,0 +1,243 @@
+import type { Page } from '@playwright/test';
+import type { Samples } from '../../scripts/demo/samples';
+import { createI18n, type Language } from '../../src/i18n';
+import { expect } from './fixtures';
+import { button, card, cards, field, heading, mapLink, openTab, shown } from './steps';
+
+const LONG_NAME = 'The Old Riverside Coffee Roastery and Second-Hand Bookshop 清澄白河焙煎所';
+const PLACES = [LONG_NAME, 'Aoi', 'Bekko'].map((name, i) => mapLink(name, 35.68 + i / 100, 139.8 - i / 50));
+
+interface Visitor {
+  page: Page;
+  samples: Samples;
+  language: Language;
+  /** Called on each screen, sheet and state. */
+  look(name: string): Promise<void>;
+}
+
+function stepsOf({ page, language, look }: Visitor) {
+  const t = createI18n(language).t as (key: string, values?: object) => string;
+  const press = (key: string, values?: object) => button(page, t(key, values)).last().click();
+  /** For a row, whose name goes on to its detail. */
+  const pressRow = (key: string, values?: object) =>
+    page
+      .getByRole('button', { name: t(key, values) })
+      .last()
+      .click();
+  const tab = (name: string) => openTab(page, t(`common.tabs.${name}`));
+
+  async function sheet(name: string) {
+    await expect(page.getByRole('dialog').last()).toBeVisible();
+    await look(name);
+    await page.keyboard.press('Escape');
+  }
+
+  async function visit(path: string, name: string) {
+    await page.goto(path);
+    await expect(page.getByRole('heading').first()).toBeVisible();
+    await look(name);
+  }
+
+  async function start(...links: string[]) {
+    await page.goto('/');
+    await press('access.welcome.start');
+    await press('home.addUrls');
+    await field(page, t('share.links')).fill(links.join('\n'));
+    await press('common.save');
+    await expect(cards(page)).toHaveCount(links.length);
+  }
+
+  async function choose(name: string, content: string) {
+    await page.goto('/import');
+    const chooser = page.waitForEvent('filechooser');
+    await press('transfer.import.choose');
+    await (await chooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  }
+
+  async function makePlan() {
+    await tab('Plans');
+    await press('plans.new');
+    await field(page, t('plans.name')).fill('A slow Sunday of coffee and bookshops along the river');
+    await look('new-plan');
+    await press('plans.addStops');
+    for (const name of [LONG_NAME, 'Aoi', 'Bekko']) await page.getByRole('checkbox', { name }).click();
+    await look('stop-picker');
+    await press('plans.picker.add', { count: 3 });
+    await press('common.save');
+    await expect(button(page, t('plans.navigate'))).toBeVisible();
+  }
+
+  return { t, press, pressRow, tab, sheet, visit, start, choose, makePlan };
+}
+
+/** Walks that, between them, pass every screen and sheet. */
+export const TOURS: Record<string, (visitor: Visitor) => Promise<void>> = {
+  async 'an empty library'(visitor) {
+    const { page, look } = visitor;
+    const { t, press, tab, sheet, visit } = stepsOf(visitor);
+    await visit('/', 'welcome');
+    await press('access.welcome.start');
+    await look('home-empty');
+    await press('home.pasteUrls');
+    await field(page, t('share.links')).fill(`${PLACES[1]}\nabc`);
+    await sheet('add-urls');
+    for (const name of ['Map', 'Calendar', 'Plans', 'Settings']) {
+      await tab(name);
+      await look(`${name}-empty`);
+    }
+    await press('settings.deleteAll');
+    await sheet('delete-all');
+    for (const path of ['to-visit', 'legal/privacy', 'credits', 'import', 'backup']) await visit(`/${path}`, path);
+    await visit('/share?text=hello', 'share-no-link');
+
+    const other = await page.context().newPage();
+    await other.goto('/');
+    await page.bringToFront();
+    await expect(heading(page, t('common.start.elsewhere'))).toBeVisible();
+    await look('another-tab');
+  },
+
+  async 'items and the AI'(visitor) {
+    const { page, samples, look } = visitor;
+    const { t, press, pressRow, sheet, start } = stepsOf(visitor);
+    await start(samples.loginWall, samples.reel, samples.roundUp, samples.restaurant);
+    await card(page, t('common.card.failed')).click();
+    await look('detail-walled');
+    await press('common.back');
+    await look('home');
+    await card(page, 'Three cafés').click();
+    await look('detail-round-up');
+    await press('common.back');
+
+    await card(page, 'kissaten').click();
+    await field(page, t('item.note')).fill('With Mika, before eleven for the window seat.');
+    await page.getByRole('switch').click();
+    await press('organize.button');
+    await expect(heading(page, t('organize.consent.title'))).toBeVisible();
+    await look('ai-consent');
+    await press('organize.consent.yes');
+    await expect(shown(page, t('organize.failed'))).toBeVisible();
+    await look('ai-failed');
+    await press('organize.useDevice');
+    await expect(field(page, t('item.shopName'))).toHaveValue('Kissa Hoshi');
+    await pressRow('item.date');
+    await look('date');
+    await press('calendar.today');
+    await press('common.save');
+    await look('detail');
+    await press('map.adjust.title');
+    await look('adjust-pin');
+    await press('common.back');
+    await press('common.back');
+
+    await press('home.toVisit');
+    await look('to-visit');
+    await press('common.back');
+    await press('home.organizeAll');
+    await look('organize');
+    await press('organize.run.start');
+    await expect(button(page, t('common.done'))).toBeVisible();
+    await sheet('organize-failed');
+  },
+
+  async 'selections, genres and shares'(visitor) {
+    const { page, samples, look } = visitor;
+    const { t, press, pressRow, sheet, visit, start } = stepsOf(visitor);
+    await start(...PLACES);
+    await press('home.select');
+    await press('home.selection.all');
+    await look('selection');
+    for (const name of ['genre', 'more']) {
+      await press(`home.selection.${name}`);
+      await sheet(`selection-${name}`);
+    }
+    await press('home.selection.tag');
+    await field(page, t('item.addTag')).fill('coffee, second-hand bookshops in tokyo');
+    await look('selection-tag');
+    await press('home.selection.addTags');
+    await expect(button(page, t('home.select'))).toBeVisible();
+
+    await visit('/genres', 'genres');
+    await press('genres.newGenre');
+    await sheet('genre');
+    await button(page, /^coffee/).click();
+    await sheet('tag');
+    await page.goto('/settings');
+    await pressRow('settings.export');
+    await sheet('export');
+
+    for (const state of ['saved', 'duplicate']) {
+      await page.goto(`/share?${new URLSearchParams({ url: samples.reel })}`);
+      await expect(heading(page, t('share.offer', { count: 1 }))).toBeVisible();
+      if (state === 'saved') await look('share-offer');
+      await press('common.save');
+      await expect(shown(page, 'A retro kissaten')).toBeVisible();
+      await look(`share-${state}`);
+    }
+  },
+
+  async 'the map and plans'(visitor) {
+    const { page, look } = visitor;
+    const { t, press, pressRow, tab, sheet, start, makePlan } = stepsOf(visitor);
+    await start(...PLACES);
+    await tab('Map');
+    await button(page, /^The Old Riverside/).click();
+    await look('map-preview');
+    await press('common.close');
+    await press('map.listInView', { count: 3 });
+    await sheet('places-here');
+
+    await makePlan();
+    await look('plan');
+    await page.getByTestId('stop').getByRole('button').first().click();
+    await sheet('stop');
+    await press('plans.menu');
+    await sheet('plan-menu');
+    await pressRow('plans.travel');
+    await sheet('travel');
+    await press('plans.enlarge');
+    await sheet('route');
+    await pressRow('plans.date');
+    await press('calendar.today');
+    await press('common.back');
+    await look('plans');
+    await tab('Calendar');
+    await look('calendar');
+    await tab('Home');
+    await card(page, LONG_NAME).click();
+    await expect(field(page, t('item.shopName'))).toBeVisible();
+    await look('detail-long');
+    await pressRow('plans.addTo');
+    await sheet('add-to-plan');
+  },
+
+  async 'imports and the free plan'(visitor) {
+    const { page, look } = visitor;
+    const { t, press, pressRow, visit, start, choose, makePlan } = stepsOf(visitor);
+    await start(...PLACES);
+    await makePlan();
+    const plan = page.url();
+    await page.clock.setSystemTime(Date.now() + 31 * 86_400_000);
+    await page.goto(plan);
+    await expect(shown(page, t('plans.readOnly'))).toBeVisible();
+    await look('plan-lapsed');
+
+    await choose('broken.json', '{"features": [');
+    await expect(page.getByRole('alert')).toBeVisible();
+    await look('import-problem');
+    const rows = Array.from({ length: 29 }, (_, i) => `Place ${i},,${35 + i / 100},139`);
+    await choose('places.csv', ['name,address,lat,lng', 'Lost Café,Up the stairs,,', ...rows].join('\n'));
+    await expect(button(page, t('transfer.import.start', { count: 30 }))).toBeVisible();
+    await look('import-preview');
+    await press('transfer.import.start', { count: 30 });
+    await expect(button(page, t('transfer.import.seeHome'))).toBeVisible();
+    await look('import-summary');
+    await press('transfer.import.seeHome');
+    await look('home-free');
+    await pressRow('access.waiting.count', { count: 3 });
+    await look('waiting');
+    await press('access.seePlans');
+    await look('paywall');
+    for (const path of ['to-visit', 'needs-a-pin']) await visit(`/${path}`, `${path}-lapsed`);
+  },
+};
