@@ -1,9 +1,10 @@
-import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Card } from '../../core/library/cards';
 import type { ItemFilter } from '../../core/library/filter';
 import { useCards } from '../../queries/read';
+import { List, type ListRef } from '../../ui/List';
 import { space } from '../../ui/theme';
 import { FindingsOffer } from '../organize/FindingsOffer';
 import { useNavigator } from '../routes';
@@ -38,16 +39,12 @@ const styles = StyleSheet.create({
   cell: { paddingHorizontal: GUTTER, paddingBottom: space.lg },
 });
 
-const keyOf = (card: Card): string => card.id;
-/** A new card at the top is to be seen, not scrolled past. */
-const KEEP_POSITION = { disabled: true };
-
 /** The items that match a filter, as photo cards that open their Detail. */
 export function CardGrid({ filter, selection, header, empty }: Props): ReactElement {
   const navigation = useNavigator();
   const genres = useGenres();
   const { cards, loadMore } = useCards(filter);
-  const list = useRef<FlashListRef<Card>>(null);
+  const list = useRef<ListRef<Card>>(null);
   const window = useWindowDimensions();
   const [width, setWidth] = useState(window.width);
   const fitting = (card: number): number =>
@@ -78,17 +75,12 @@ export function CardGrid({ filter, selection, header, empty }: Props): ReactElem
   return (
     // A hidden tab measures 0 in a browser.
     <View style={styles.fill} onLayout={({ nativeEvent }) => setWidth((last) => nativeEvent.layout.width || last)}>
-      <FlashList
+      <List
         ref={list}
         data={cards}
         numColumns={columns}
-        keyExtractor={keyOf}
         renderItem={renderItem}
         onEndReached={loadMore}
-        onEndReachedThreshold={1}
-        maintainVisibleContentPosition={KEEP_POSITION}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={cards ? empty : null}
