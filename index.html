@@ -28,7 +28,7 @@
         flex-direction: column;
       }
       :where(:focus-visible) {
-        outline: 2px solid light-dark(#b5472a, #f0916f);
+        outline: 2px solid var(--accent);
         outline-offset: 2px;
       }
       /* A screen's title takes the focus when the screen opens, but is no control. */

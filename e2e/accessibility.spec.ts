@@ -59,6 +59,9 @@ test('the keyboard alone saves, edits and plans, and the focus is never lost', a
 
   await use(page, card(page, 'Aoi'));
   await expect(heading(page, 'Aoi')).toBeFocused();
+  await tabTo(page, field(page, 'Note'));
+  await page.keyboard.type('Tea\nCake');
+  await expect(field(page, 'Note')).toHaveValue('Tea\nCake');
   await use(page, page.getByRole('switch', { name: 'Places to Visit' }), 'Space');
   await use(page, button(page, /^Date visited/));
   await use(page, button(page, 'Today'));

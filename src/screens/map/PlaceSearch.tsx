@@ -101,7 +101,12 @@ export function PlaceSearch({ near, onChoose, children }: Props): ReactElement {
       <View style={styles.fill}>
         {children}
         {sought ? (
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.results} contentContainerStyle={styles.column}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            keyboardDismissMode="on-drag"
+            style={styles.results}
+            contentContainerStyle={styles.column}
+          >
             <Results found={found} onChoose={choose} />
           </ScrollView>
         ) : null}

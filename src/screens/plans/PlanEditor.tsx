@@ -66,6 +66,7 @@ export function PlanEditor({ stops, edits, onTick, children }: Props): ReactElem
       <Animated.ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
         style={wide && styles.side}
         contentContainerStyle={styles.content}
       >

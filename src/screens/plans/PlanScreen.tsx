@@ -34,7 +34,7 @@ function ReadOnlyNotice(): ReactElement {
   const act = useAct();
   return (
     <Notice icon={Lock} title={t('plans.readOnly')} text={t('plans.readOnlyText')}>
-      <Button kind="quiet" label={t('plans.unlock')} onPress={() => void act((api) => api.checkFeature('plans'))} />
+      <Button label={t('plans.unlock')} onPress={() => void act((api) => api.checkFeature('plans'))} />
     </Notice>
   );
 }

@@ -16,6 +16,7 @@ export function useSystemLook({
     const page = document.documentElement;
     page.lang = language;
     page.style.colorScheme = scheme;
+    page.style.setProperty('--accent', colours[scheme].accent);
     document.body.style.background = colours[scheme].paper;
   }, [scheme, language]);
 }
