@@ -16,6 +16,7 @@ export const FIRST_LAUNCH = Date.parse('2027-03-01T09:00:00+09:00');
 interface Options {
   /** Offline unless asked, so that a test that is not about fetching makes no request. */
   online?: boolean;
+  now?: number;
   entitlements?: EntitlementService;
   ports?: Partial<Pick<Ports, 'config' | 'http' | 'openGazetteer'>>;
   /** Lays files in the device's folder before its first start. */
@@ -25,7 +26,7 @@ interface Options {
 /** The real core on real SQLite and the real gazetteer, with a clock that the test moves. It is closed with the test. */
 export async function startDevice(options: Options = {}) {
   const folder = mkdtempSync(join(tmpdir(), 'saved-places-'));
-  const time = { now: FIRST_LAUNCH, zone: 'Asia/Tokyo' };
+  const time = { now: options.now ?? FIRST_LAUNCH, zone: 'Asia/Tokyo' };
   const faults: unknown[] = [];
   let links = 0;
   let failing: RegExp | null = null;

@@ -1,0 +1,75 @@
+/** The work that is killed. Each kind is an endless series of steps, so that a kill finds one under way. */
+import { mkdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import type { App } from '../../commands/app';
+import { bringIn, linksOf, restore } from '../../commands/transfer/testing/transfers';
+import { migrate, MIGRATIONS } from '../../database/migrate';
+import type { Http, Ports } from '../../ports';
+import type { Device } from '../device';
+
+export const IMPORTED_AT_ONCE = 250;
+export const RESTORE_MODES = ['replace', 'merge', 'replace'] as const;
+export const PICTURE = new Uint8Array(200_000).fill(7);
+
+export const shareOf = (step: number) => ({ id: `share-${step}`, text: `https://site${step}.example/`, subject: '' });
+
+/** Every page has a picture. No request leaves the process. */
+export const web: Http = {
+  async get(url) {
+    if (url.endsWith('.jpg')) return { status: 200, url, contentType: 'image/jpeg', bytes: PICTURE };
+    const html = '<title>Cafe</title><meta property="og:image" content="/a.jpg">';
+    return { status: 200, url, contentType: 'text/html', bytes: new TextEncoder().encode(html) };
+  },
+  post: async () => ({ failure: 'network' }),
+};
+
+/** Stands for a later version's migration, which changes both the schema and the rows. */
+const upgrade = (step: number) => [
+  `create table upgrade${step} as select * from items`,
+  "update items set note = note || '+'",
+];
+
+interface Setting {
+  folder: string;
+  /** Where the backups are, as `0.zip` and so on. */
+  backups: string;
+  open(folder: string): Promise<{ app: App; api: App['api']; ports: Ports }>;
+}
+
+/** A step resolves when the user would be told that it is done. `after` is what then goes on in the background. */
+type Steps = Promise<{ step(n: number): Promise<unknown>; after?(): Promise<void> }>;
+
+export const WORK = {
+  async saves({ open, folder }) {
+    const { app } = await open(folder);
+    return { step: (n) => app.api.saveShare(shareOf(n)), after: app.idle };
+  },
+  async imports({ open, folder }) {
+    const device = (await open(folder)) as Device;
+    device.ports.online.set(false);
+    return { step: (n) => bringIn(device, linksOf(IMPORTED_AT_ONCE, n * IMPORTED_AT_ONCE)) };
+  },
+  async restores({ open, folder, backups }) {
+    const device = (await open(folder)) as Device;
+    device.ports.online.set(false);
+    const step = (n: number) => restore(device, readFileSync(join(backups, `${n}.zip`)), RESTORE_MODES[n]);
+    return { step: (n) => step(n % RESTORE_MODES.length) };
+  },
+  async installs({ open, folder }) {
+    async function step(n: number) {
+      mkdirSync(join(folder, `${n}`));
+      await (await open(join(folder, `${n}`))).app.close();
+    }
+    return { step };
+  },
+  async upgrades({ open, folder }) {
+    const device = (await open(folder)) as Device;
+    device.ports.online.set(false);
+    await bringIn(device, linksOf(IMPORTED_AT_ONCE));
+    await device.app.idle();
+    const upgrades = (count: number) => Array.from({ length: count }, (_, n) => upgrade(n));
+    return { step: (n) => migrate(device.ports.database, [...MIGRATIONS, ...upgrades(n + 1)]) };
+  },
+} satisfies Record<string, (setting: Setting) => Steps>;
+
+export type Work = keyof typeof WORK;
