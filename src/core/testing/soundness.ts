@@ -10,6 +10,7 @@ const FAULTS = {
     where localThumbPath is not null and localThumbPath not in (select name from images where itemId = id)`,
   'links both waiting and saved': 'select id from inbox where id in (select id from items)',
   'tags on no item': 'select name from tags where id not in (select tagId from itemTags)',
+  'tags counted wrongly': 'select name from tags where uses != (select count(*) from itemTags where tagId = id)',
   'plans with gaps': 'select planId from planStops group by planId having max(position) + 1 != count(*)',
   'broken references': 'pragma foreign_key_check',
 };
