@@ -22,7 +22,7 @@ const TOPICS: Record<BuiltInGenre, Topic[]> = {
 export const hashtagsOf = (text: string): string[] =>
   (text.match(HASHTAG) ?? []).flatMap((run) => run.slice(1).split('#')).slice(0, MAX_HASHTAGS);
 
-/** The hashtags that name a topic, then the words of its genre that the post uses most, then its other hashtags. */
+/** The hashtags that name a topic, then the other hashtags, then the words of its genre that the post uses most. */
 export function readTags(
   hashtags: string[],
   words: Found<Sense>[],
@@ -43,7 +43,7 @@ export function readTags(
   const key = (text: string): string => fold(text).replace(/ /g, '');
   const taken = new Set(shopNames.map(key));
   const tags: string[] = [];
-  for (const tag of [...topical, ...topics.slice(0, 2), ...useful, ...topics]) {
+  for (const tag of [...topical, ...useful, ...topics]) {
     if (tags.length === MAX_TAGS) break;
     if (!taken.has(key(tag))) tags.push(tag);
     taken.add(key(tag));
