@@ -44,6 +44,8 @@ export const useToast = (): ((toast: Toast) => void) => useContext(ShowContext);
 export function ToastProvider({ children }: { children: ReactNode }): ReactElement {
   const [toasts, setToasts] = useState<Shown[]>([]);
   const [hosts, setHosts] = useState<string[]>([]);
+  const [timers] = useState(() => new Set<ReturnType<typeof setTimeout>>());
+  useEffect(() => () => timers.forEach((timer) => clearTimeout(timer)), [timers]);
   const dismiss = useCallback((toast: Shown) => setToasts((all) => all.filter((other) => other !== toast)), []);
 
   const show = useCallback(
@@ -53,9 +55,16 @@ export function ToastProvider({ children }: { children: ReactNode }): ReactEleme
       setToasts((all) => [...all.filter(({ action }) => action), shown].slice(-MOST_SHOWN));
       AccessibilityInfo.announceForAccessibility(toast.text);
       toast.signal?.addEventListener('abort', () => dismiss(shown));
-      setTimeout(() => dismiss(shown), toast.ms ?? (toast.action ? WITH_ACTION_MS : PLAIN_MS));
+      const timer = setTimeout(
+        () => {
+          timers.delete(timer);
+          dismiss(shown);
+        },
+        toast.ms ?? (toast.action ? WITH_ACTION_MS : PLAIN_MS),
+      );
+      timers.add(timer);
     },
-    [dismiss],
+    [dismiss, timers],
   );
 
   const shown = useMemo(() => ({ toasts, topHost: hosts.at(-1), dismiss, setHosts }), [toasts, hosts, dismiss]);
