@@ -172,3 +172,14 @@ it('reports "Delete all data" as done when only the rebuilding of the file fails
   await device.api.deleteAllData();
   expect([await device.count(), device.faults.splice(0).length]).toEqual([0, 1]);
 });
+
+it('offers to ask the AI again when its reply could not be stored', async () => {
+  const bytes = new TextEncoder().encode('{"shopName":null,"address":null,"genre":"Food","tags":["tea"]}');
+  const http = { get: async (url: string) => page(url), post: async (url: string) => ({ ...page(url), bytes }) };
+  const config = { backendUrl: 'https://backend.example/', mapStyleUrl: null, hasMap: true };
+  const device = await startDevice({ online: true, ports: { config, http } });
+  const { id } = await device.item(await device.add());
+  device.failWrites(/^insert into tags/);
+  await expect(device.api.organizeItem(id, { askConsent: async () => true })).rejects.toThrow('full');
+  expect((await device.item(id)).aiStatus).toBe('failed');
+});

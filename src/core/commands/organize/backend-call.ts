@@ -69,7 +69,7 @@ export async function callBackend(
   return answer;
 }
 
-async function markFailed(core: Core, ids: readonly string[]): Promise<void> {
+export async function markFailed(core: Core, ids: readonly string[]): Promise<void> {
   await transact(core, 'free', ({ tx }) =>
     tx.updateTable('items').set({ aiStatus: 'failed' }).where('id', 'in', anyOf(ids)).execute(),
   );

@@ -4,7 +4,7 @@ import type { BackendProblem } from '../../organize/ask-backend';
 import type { OrganizeReply } from '../../organize/contract';
 import { existing } from '../../refusal';
 import { transact, type Core } from '../core';
-import { callBackend, type Asking, type DeviceReason } from './backend-call';
+import { callBackend, markFailed, type Asking, type DeviceReason } from './backend-call';
 import { readOnDevice, type Answer } from './on-device';
 import { recordAnswers, type Effect } from './record';
 
@@ -39,6 +39,11 @@ export async function organizeItem(
   if ('reply' in call) answers.set(id, answerOf(call.reply, answers.get(id)?.area));
 
   // Not gated again: a call that was allowed is recorded even if the trial ended during it.
-  const [effect] = await transact(core, 'free', (transaction) => recordAnswers(core, transaction, answers, unsaved()));
+  const recording = transact(core, 'free', (transaction) => recordAnswers(core, transaction, answers, unsaved()));
+  const [effect] = await recording.catch(async (error: unknown) => {
+    // Otherwise it would say that it is working until the next launch.
+    if ('reply' in call) await markFailed(core, [id]);
+    throw error;
+  });
   return { by: 'reply' in call ? 'backend' : call.reason, effect: existing(effect) };
 }
