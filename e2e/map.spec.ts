@@ -1,6 +1,6 @@
 import type { ServerResponse } from 'node:http';
-import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessible';
 import { expect, test } from './support/fixtures';
 import { button, card, cards, endTrial, field, heading, mapLink, openTab, paste, shown, start } from './support/steps';
 
@@ -35,11 +35,6 @@ async function drag(page: Page, right: number, down: number) {
   await page.mouse.down();
   await page.mouse.move(120 + right, 420 + down, { steps: 6 });
   await page.mouse.up();
-}
-
-async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 test('a restaurant’s page becomes a pin that survives a reload and leads to its Detail', async ({ page, samples }) => {
@@ -193,6 +188,25 @@ test('an address with no pin says so, and is fixed from "Needs a pin"', async ({
   await button(page, 'Done').click();
   await expect(button(page, '1 needs a pin')).toBeVisible();
   await expect(button(page, 'List the 1 place in view')).toBeVisible();
+});
+
+test('"Look up" searches in the chosen map app', async ({ page }) => {
+  await page.addInitScript('window.open = (url) => void (window.opened = url)');
+  await start(page);
+  await paste(page, HOSHI, AKARI);
+  await openTab(page, 'Map');
+  await button(page, 'Plan these').click();
+  await field(page, 'Plan name').fill('Sunday');
+  await button(page, 'Save').click();
+  await button(page, /^How you travel/).click();
+  await page.getByRole('radio', { name: 'Apple Maps' }).click();
+  await expect(page.getByRole('radio', { name: 'Apple Maps' })).toBeChecked();
+
+  await page.goto('/');
+  await card(page, 'Kissa Hoshi').click();
+  await button(page, 'Adjust pin').click();
+  await button(page, 'Look up in Apple Maps').click();
+  expect(await page.evaluate('window.opened')).toBe('https://maps.apple.com/?q=Kissa+Hoshi');
 });
 
 test('offline, a banner shows and the pins stay', async ({ page, context }) => {

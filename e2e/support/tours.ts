@@ -142,7 +142,7 @@ export const TOURS: Record<string, (visitor: Visitor) => Promise<void>> = {
 
   async 'selections, genres and shares'(visitor) {
     const { page, samples, look } = visitor;
-    const { t, press, pressRow, sheet, visit, start } = stepsOf(visitor);
+    const { t, press, pressRow, tab, sheet, visit, start } = stepsOf(visitor);
     await start(...PLACES);
     await press('home.select');
     await press('home.selection.all');
@@ -156,6 +156,14 @@ export const TOURS: Record<string, (visitor: Visitor) => Promise<void>> = {
     await look('selection-tag');
     await press('home.selection.addTags');
     await expect(button(page, t('home.select'))).toBeVisible();
+    await tab('Map');
+    await press('map.tag');
+    await sheet('map-tags');
+    await page.context().setOffline(true);
+    await press('map.nearMe');
+    await expect(shown(page, t('map.location.denied.title'))).toBeVisible();
+    await look('map-offline-denied');
+    await page.context().setOffline(false);
 
     await visit('/genres', 'genres');
     await press('genres.newGenre');
@@ -213,7 +221,7 @@ export const TOURS: Record<string, (visitor: Visitor) => Promise<void>> = {
 
   async 'imports and the free plan'(visitor) {
     const { page, look } = visitor;
-    const { t, press, pressRow, visit, start, choose, makePlan } = stepsOf(visitor);
+    const { t, press, pressRow, sheet, visit, start, choose, makePlan } = stepsOf(visitor);
     await start(...PLACES);
     await makePlan();
     const plan = page.url();
@@ -229,6 +237,8 @@ export const TOURS: Record<string, (visitor: Visitor) => Promise<void>> = {
     await choose('places.csv', ['name,address,lat,lng', 'Lost Café,Up the stairs,,', ...rows].join('\n'));
     await expect(button(page, t('transfer.import.start', { count: 30 }))).toBeVisible();
     await look('import-preview');
+    await pressRow('transfer.lists.all');
+    await sheet('import-list');
     await press('transfer.import.start', { count: 30 });
     await expect(button(page, t('transfer.import.seeHome'))).toBeVisible();
     await look('import-summary');

@@ -23,6 +23,7 @@ describe.each(Object.entries(colours))('the %s scheme', (_, c) => {
         [c.ink, c.muted].map((text) => [text, ground]),
       ),
       [c.accent, c.accentSoft],
+      [c.accent, c.sunken],
       [c.danger, c.dangerSoft],
       [c.onAccent, c.accent],
       [c.onInverse, c.inverse],

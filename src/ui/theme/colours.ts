@@ -2,7 +2,7 @@ const light = {
   paper: '#FAF5EC',
   surface: '#FFFDF8',
   /** For wells and unselected chips. */
-  sunken: '#F1E9DA',
+  sunken: '#F3EBDC',
   hairline: '#E4D9C6',
   /** The edge of a field or a switch. */
   outline: '#8F8272',
