@@ -71,7 +71,7 @@ test('the keyboard alone saves, edits and plans, and the focus is never lost', a
   await expect(shown(page, 'Changes saved')).toBeVisible();
   await use(page, button(page, 'Back'));
   await expect(card(page, 'Aoi')).toBeFocused();
-  await expect(card(page, 'Aoi')).toHaveAccessibleName(/Food.*To visit|To visit.*Food/);
+  await expect(card(page, 'Aoi')).toHaveAccessibleName(/To visit.*Food/);
 
   await use(page, page.getByRole('tab', { name: 'Plans' }));
   await use(page, button(page, 'New plan'));

@@ -41,8 +41,6 @@ export function PlaceRows({ list: { cards, count }, position, onLimit, header, t
 
   return (
     <List
-      // A new order starts from the top.
-      key={position ? 'nearest' : 'newest'}
       data={cards}
       renderItem={({ item }) => (
         <View style={styles.column}>
