@@ -1,3 +1,4 @@
+import { join } from 'node:path';
 import { defineConfig } from 'vite';
 import { rnw } from 'vite-plugin-rnw';
 import { icons } from './scripts/builds/icons';
@@ -7,6 +8,7 @@ const checks = { bundlerTimings: false };
 
 export default defineConfig({
   cacheDir: '.cache/vite',
+  resolve: { alias: { 'react-native-svg': join(import.meta.dirname, 'src/ui/web/svg.ts') } },
   plugins: [
     // Without the worklets plugin, drags silently do nothing.
     rnw({ babel: { plugins: ['react-native-worklets/plugin'] } }),

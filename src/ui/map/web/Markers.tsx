@@ -1,6 +1,5 @@
 import { Marker, type MapLibreMap } from 'maplibre-gl';
-import { memo, useLayoutEffect, useState, type CSSProperties, type ReactElement, type ReactNode } from 'react';
-import { createPortal } from 'react-dom';
+import { memo, useLayoutEffect, useRef, type CSSProperties, type ReactElement, type ReactNode } from 'react';
 import { boxOf, layerOf, lookKey, MarkerShape, sideOf } from '../MarkerShape';
 import type { MapMarker, Point } from '../props';
 
@@ -14,16 +13,25 @@ interface AnchoredProps extends Point {
 
 /** Keeps its content over a point. MapLibre moves it, so a moving map renders nothing. */
 export function Anchored({ map, lat, lng, below = 0, layer = 0, children }: AnchoredProps): ReactElement {
-  const [marker] = useState(() => new Marker({ element: document.createElement('div') }));
+  const element = useRef<HTMLDivElement>(null);
+  const marker = useRef<Marker>(null);
   useLayoutEffect(() => {
-    marker.setLngLat([lng, lat]).setOffset([0, below]);
-    marker.getElement().style.zIndex = String(layer);
-  }, [marker, lat, lng, below, layer]);
+    marker.current ??= new Marker({ element: element.current as HTMLDivElement });
+    marker.current.setLngLat([lng, lat]).setOffset([0, below]);
+  }, [lat, lng, below]);
   useLayoutEffect(() => {
-    marker.addTo(map);
-    return () => void marker.remove();
-  }, [marker, map]);
-  return createPortal(children, marker.getElement());
+    const added = marker.current?.addTo(map);
+    return () => void added?.remove();
+  }, [map]);
+  // MapLibre takes the inner element away, and React removes only the outer. A portal would do the same, but React
+  // puts a listener for every kind of event on each portal.
+  return (
+    <div hidden>
+      <div ref={element} style={{ zIndex: layer }}>
+        {children}
+      </div>
+    </div>
+  );
 }
 
 interface Props {
