@@ -27,7 +27,7 @@ async function expectFilledAndPinned(page: Page) {
   await expect(field(page, 'Shop name')).toHaveValue(CAFE_REPLY.shopName);
   await expect(field(page, 'Address')).toHaveValue(CAFE_REPLY.address);
   await expect(page.getByRole('checkbox', { name: 'Food' })).toBeChecked();
-  await expect(button(page, 'Remove tag coffee')).toBeVisible();
+  await expect(button(page, 'Remove tag retro')).toBeVisible();
   await button(page, 'Back').click();
   await openTab(page, 'Map');
   await expect(button(page, /^Kissa Hoshi/)).toBeInViewport();
@@ -58,6 +58,7 @@ test('acceptance 10: AI opens the Paywall, and goes on after a purchase', async 
   await button(page, 'Close').click();
   await expect(field(page, 'Shop name')).toHaveValue('');
 
+  await expect(button(page, 'AI')).not.toHaveAttribute('aria-busy', 'true');
   await button(page, 'AI').click();
   await button(page, 'Subscribe').click();
   await expect(field(page, 'Shop name')).toHaveValue('Kissa Hoshi');

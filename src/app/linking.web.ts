@@ -19,7 +19,11 @@ export const linkingFor = (welcomeSeen: boolean): LinkingOptions<Routes> | undef
       NeedsPin: 'needs-a-pin',
       ToVisit: 'to-visit',
       Plan: 'plan/:id',
-      NewPlan: { path: 'new-plan', parse: { itemIds: (ids: string) => ids.split(',').filter(Boolean) } },
+      NewPlan: {
+        path: 'new-plan',
+        parse: { itemIds: (ids: string) => ids.split(',').filter(Boolean) },
+        stringify: { itemIds: (ids: string[]) => ids.join() },
+      },
       ShareReceiver: 'received',
       Waiting: 'waiting',
       Paywall: 'premium',

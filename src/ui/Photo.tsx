@@ -29,7 +29,7 @@ export function Photo({ uri, site, small, style, children }: Props): ReactElemen
       ) : null}
       {uri === null && (
         <Text variant="title" tone="muted" aria-hidden allowFontScaling={false} style={!small && styles.initial}>
-          {site.charAt(0).toUpperCase()}
+          {[...site][0]?.toUpperCase()}
         </Text>
       )}
       {children}

@@ -1,3 +1,4 @@
+import { fromBase64 } from '@exodus/bytes/base64.js';
 import { anyOf } from '../database/bulk';
 import { today } from '../days';
 import type { Language } from '../language';
@@ -22,10 +23,7 @@ export const listSampleIds = reading(
 
 /** Adds a few places, a date and a plan, with no network, so that every tab has something to show. */
 export async function addSamples(core: Core, language: Language): Promise<void> {
-  const [{ default: pictures }, { fromBase64 }] = await Promise.all([
-    import('../samples/pictures.json'),
-    import('@exodus/bytes/base64.js'),
-  ]);
+  const { default: pictures } = await import('../samples/pictures.json');
   const samples = SAMPLE_PLACES.map((sample) => {
     const { name, address } = sample[language];
     const place = { name, address, pin: { ...sample.point, precision: 'exact' as const } };

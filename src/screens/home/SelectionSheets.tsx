@@ -32,7 +32,7 @@ export function TagSheet({ onEdit, onClose }: Props): ReactElement {
     />
   );
   return (
-    <Sheet title={t('home.selection.addTags')} onClose={onClose} footer={footer}>
+    <Sheet title={t('home.selection.addTags')} unsaved={addTags.length > 0} onClose={onClose} footer={footer}>
       <TagEditor value={input} onChange={setInput} />
     </Sheet>
   );

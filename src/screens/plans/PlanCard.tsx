@@ -42,10 +42,7 @@ export function PlanCard({ plan }: { plan: PlanSummary }): ReactElement {
   const way = [...covers.map(placeName), ...(itemIds.length > covers.length ? ['…'] : [])].join(' → ');
 
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Plan', { id })}
-      style={styles.card}
-    >
+    <Touchable onPress={() => navigation.navigate('Plan', { id })} style={styles.card}>
       <Inline style={[styles.photos, covers.length === 0 && styles.blank]}>
         {covers.map((card, i) => (
           <CardPhoto key={card.id} card={card} style={[styles.photo, i === 0 && styles.lead]} />
