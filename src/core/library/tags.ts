@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { anyOf, insertRows } from '../database/bulk';
 import type { Db } from '../database/schema';
 import { LIMITS } from '../model';
@@ -16,9 +17,16 @@ export interface Tagging {
   name: string;
 }
 
-/** Every tag, the most used first. */
-export const readTags = (db: Db): Promise<Tag[]> =>
-  db.selectFrom('tags').select(['id', 'name', 'uses as count']).orderBy('uses', 'desc').orderBy('name').execute();
+/** The tags whose names hold `sought`, the most used first: all of them, unless there is a limit. */
+export const readTags = (db: Db, sought = '', limit = -1): Promise<Tag[]> =>
+  db
+    .selectFrom('tags')
+    .select(['id', 'name', 'uses as count'])
+    .where(sql<boolean>`instr(folded, ${fold(tagName(sought))}) > 0`)
+    .orderBy('uses', 'desc')
+    .orderBy('name')
+    .limit(limit)
+    .execute();
 
 export const readTaggings = (db: Db, itemIds: readonly string[]): Promise<Tagging[]> =>
   db

@@ -61,16 +61,26 @@ export function SelectionBar({ ids, onDone }: { ids: string[]; onDone(): void })
   const toast = useToast();
   const deleteItems = useDeleteItems();
   const [sheet, setSheet] = useState<'tag' | 'genre' | 'more' | 'organize' | 'export'>();
+  const [busy, setBusy] = useState(false);
   const close = (): void => setSheet(undefined);
 
-  async function edit(edits: BulkEdits): Promise<void> {
-    if (!(await act((api) => api.editItems(ids, edits))).ok) return;
-    toast({ text: t('home.selection.changed', { count: ids.length }) });
-    onDone();
+  /** Thousands of items take seconds, in which a second press must not start the work again. */
+  async function finishWith(work: () => Promise<boolean>): Promise<void> {
+    if (busy) return;
+    setBusy(true);
+    if (await work()) onDone();
+    setBusy(false);
   }
 
+  const edit = (edits: BulkEdits): Promise<void> =>
+    finishWith(async () => {
+      const { ok } = await act((api) => api.editItems(ids, edits));
+      if (ok) toast({ text: t('home.selection.changed', { count: ids.length }) });
+      return ok;
+    });
+
   const action = (shape: IconShape, label: string, onPress: () => void, tone: Tone = 'ink'): ReactElement => (
-    <Touchable disabled={ids.length === 0} onPress={onPress} style={styles.action}>
+    <Touchable disabled={ids.length === 0 || busy} onPress={onPress} style={styles.action}>
       <Icon shape={shape} tone={tone} />
       <Text variant="caption" tone={tone} numberOfLines={1}>
         {label}
@@ -83,8 +93,8 @@ export function SelectionBar({ ids, onDone }: { ids: string[]; onDone(): void })
       {action(Hash, t('home.selection.tag'), () => setSheet('tag'))}
       {action(Shapes, t('home.selection.genre'), () => setSheet('genre'))}
       {action(Ellipsis, t('home.selection.more'), () => setSheet('more'))}
-      {action(Trash, t('common.delete'), () => void deleteItems(ids).then((deleted) => deleted && onDone()), 'danger')}
-      {sheet === 'tag' && <TagSheet onEdit={edit} onClose={close} />}
+      {action(Trash, t('common.delete'), () => void finishWith(() => deleteItems(ids)), 'danger')}
+      {sheet === 'tag' && <TagSheet busy={busy} onEdit={edit} onClose={close} />}
       {sheet === 'genre' && <GenreSheet onEdit={edit} onClose={close} />}
       {sheet === 'more' && <MoreSheet ids={ids} onEdit={edit} onOpen={setSheet} onDone={onDone} onClose={close} />}
       {sheet === 'organize' && <OrganizeSheet ids={ids} onClose={onDone} />}

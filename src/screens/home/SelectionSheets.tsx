@@ -19,7 +19,7 @@ interface Props {
   onClose(): void;
 }
 
-export function TagSheet({ onEdit, onClose }: Props): ReactElement {
+export function TagSheet({ busy, onEdit, onClose }: Props & { busy: boolean }): ReactElement {
   const t = useT();
   const [input, setInput] = useState<TagInput>({ tags: [], typed: '' });
   const addTags = tagsOf(input);
@@ -28,6 +28,7 @@ export function TagSheet({ onEdit, onClose }: Props): ReactElement {
       kind="primary"
       label={t('home.selection.addTags')}
       disabled={addTags.length === 0}
+      busy={busy}
       onPress={() => onEdit({ addTags })}
     />
   );

@@ -3,7 +3,6 @@ import { readPastedPin } from '../../links/pasted-pin';
 import { readSharedText } from '../../links/shared-text';
 import type { Language } from '../../language';
 import { LIMITS, type Pin, type Point } from '../../model';
-import { fetchPreview } from '../../pages/fetch-preview';
 import type { GeocodedPlace } from '../../places/gazetteer';
 import type { Core } from '../core';
 
@@ -14,6 +13,7 @@ export type PlaceSearch =
   | { problem: 'notMapLink' | 'linkUnreachable' | 'linkWithoutPlace' | 'noGazetteer' };
 
 async function followMapLink({ http, gazetteer }: Core, url: string, language: Language): Promise<PlaceSearch> {
+  const { fetchPreview } = await import('../../pages/fetch-preview');
   const result = await fetchPreview(http, url, language);
   if ('problem' in result)
     return {
