@@ -35,6 +35,13 @@
       h1:focus {
         outline: none;
       }
+      /* The navigator hides a covered screen with `display`, and going back would then lay all of it out again. */
+      @supports (content-visibility: hidden) {
+        #root [aria-hidden='true'][style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
       div:has(> [data-list-cell]) {
         reading-flow: source-order;
       }

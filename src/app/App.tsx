@@ -1,6 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import type { App as OpenApp } from '../core/commands/app';
 import type { Host } from '../platform/host';
@@ -13,8 +11,6 @@ import { CrashBoundary, StoppedScreen } from './Interruptions';
 import { Look } from './Look';
 import { Navigation } from './Navigation';
 import { useStartUp } from './start-up';
-
-const styles = StyleSheet.create({ fill: { flex: 1 } });
 
 function Library(): ReactElement | null {
   const settings = useRead('readSettings');
@@ -43,13 +39,11 @@ function Running({ app }: { app: OpenApp }): ReactElement {
 export function App({ host }: { host: Host }): ReactElement {
   const [state, start] = useStartUp(host);
   return (
-    <GestureHandlerRootView style={styles.fill}>
-      <SafeAreaProvider>
-        <KeyboardProvider>
-          {state.kind === 'running' && <Running app={state.app} />}
-          {state.kind === 'stopped' && <StoppedScreen reason={state.reason} onStart={start} />}
-        </KeyboardProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <KeyboardProvider>
+        {state.kind === 'running' && <Running app={state.app} />}
+        {state.kind === 'stopped' && <StoppedScreen reason={state.reason} onStart={start} />}
+      </KeyboardProvider>
+    </SafeAreaProvider>
   );
 }

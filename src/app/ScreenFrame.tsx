@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { VisibleContext } from '../queries/read';
 import { useNavigator } from '../screens/routes';
 import { KeptContext } from '../screens/shared/kept-state';
@@ -11,9 +11,7 @@ function ScreenFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <VisibleContext value={useIsFocused()}>
       <KeptContext value={kept}>
-        <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
-          <Suspense>{children}</Suspense>
-        </CrashBoundary>
+        <CrashBoundary onBack={navigation.canGoBack() ? navigation.goBack : undefined}>{children}</CrashBoundary>
       </KeptContext>
     </VisibleContext>
   );

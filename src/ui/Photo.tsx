@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Image, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Picture } from './device/Picture';
 import { Text } from './Text';
 import { radius, useColours } from './theme';
 
@@ -24,9 +25,7 @@ export function Photo({ uri, site, small, style, children }: Props): ReactElemen
   const tint = tints[[...site].reduce((sum, letter) => sum + letter.charCodeAt(0), 0) % tints.length];
   return (
     <View style={[styles.frame, small && styles.small, { backgroundColor: tint }, style]}>
-      {uri ? (
-        <Image key={uri} source={{ uri }} alt="" aria-hidden resizeMode="cover" style={StyleSheet.absoluteFill} />
-      ) : null}
+      {uri ? <Picture key={uri} uri={uri} /> : null}
       {uri === null && (
         <Text variant="title" tone="muted" aria-hidden allowFontScaling={false} style={!small && styles.initial}>
           {[...site][0]?.toUpperCase()}

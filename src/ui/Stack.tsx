@@ -13,10 +13,11 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
 });
+const gaps = StyleSheet.create(Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { gap }])));
 
 /** Children one under another. */
 export function Stack({ gap = 'md', fill, style, ...props }: Props): ReactElement {
-  return <View {...props} style={[gap !== 'none' && { gap: space[gap] }, fill && styles.fill, style]} />;
+  return <View {...props} style={[gaps[gap], fill && styles.fill, style]} />;
 }
 
 /** Children side by side. */

@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps } from 'react-native';
-import { type, useColours } from './theme';
+import { themed, type } from './theme';
 
-export type Tone = 'ink' | 'muted' | 'accent' | 'danger' | 'success' | 'onAccent' | 'onInverse' | 'accentOnInverse';
+const TONES = ['ink', 'muted', 'accent', 'danger', 'success', 'onAccent', 'onInverse', 'accentOnInverse'] as const;
+
+export type Tone = (typeof TONES)[number];
 
 interface Props extends TextProps {
   variant?: keyof typeof type;
@@ -11,8 +13,10 @@ interface Props extends TextProps {
 }
 
 const styles = StyleSheet.create({ ...type, centred: { textAlign: 'center' } });
+// Not inline: a browser would compile an inline style again at each render.
+const useTones = themed((colours) => Object.fromEntries(TONES.map((tone) => [tone, { color: colours[tone] }])));
 
 export function Text({ variant = 'body', tone = 'ink', centred, style, ...props }: Props): ReactElement {
-  const color = useColours()[tone];
-  return <NativeText {...props} style={[styles[variant], { color }, centred && styles.centred, style]} />;
+  const tones = useTones();
+  return <NativeText {...props} style={[styles[variant], tones[tone], centred && styles.centred, style]} />;
 }

@@ -1,7 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Store from 'lucide-react-native/icons/store';
-import type { ComponentProps, ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import { LIMITS } from '../../core/model';
 import { useT } from '../../i18n';
@@ -15,16 +15,16 @@ import { AddToPlanRow } from '../plans/AddToPlanRow';
 import { useAct } from '../shared/act';
 import { GenreChips } from '../shared/genres';
 import { TagEditor } from '../shared/TagEditor';
-import type { ItemForm } from './form';
+import type { FormValues, ItemForm } from './form';
 
 interface TextProps extends Omit<ComponentProps<typeof Field>, 'label'> {
-  form: ItemForm;
+  value: string;
+  change: ItemForm['change'];
   name: 'title' | 'shopName' | 'address' | 'note';
 }
 
-function TextField({ form, name, ...field }: TextProps): ReactElement {
+function TextField({ name, value, change, ...field }: TextProps): ReactElement {
   const t = useT();
-  const value = form.values[name];
   const error = value.length > LIMITS[name] ? t('common.problem.tooLong', { limit: LIMITS[name] }) : null;
   return (
     <Field
@@ -34,62 +34,103 @@ function TextField({ form, name, ...field }: TextProps): ReactElement {
       {...field}
       label={t(`item.${name}`)}
       value={value}
-      onChangeText={(text) => form.change({ [name]: text })}
+      onChangeText={(text) => change({ [name]: text })}
       error={error}
     />
   );
 }
 
 export function TitleField({ form }: { form: ItemForm }): ReactElement {
-  return <TextField form={form} name="title" variant="title" labelHidden />;
+  return <TextField name="title" value={form.values.title} change={form.change} variant="title" labelHidden />;
 }
 
 export function NoteField({ form }: { form: ItemForm }): ReactElement {
   const t = useT();
-  return <TextField form={form} name="note" placeholder={t('item.noteHint')} submitBehavior="newline" />;
+  return (
+    <TextField
+      name="note"
+      value={form.values.note}
+      change={form.change}
+      placeholder={t('item.noteHint')}
+      submitBehavior="newline"
+    />
+  );
 }
 
-export function ItemFields({ item, form }: { item: ItemDetail; form: ItemForm }): ReactElement {
+type Part<Name extends keyof FormValues> = Pick<FormValues, Name> & Pick<ItemForm, 'change'>;
+
+const Place = memo(function Place({
+  item,
+  change,
+  ...values
+}: Part<'shopName' | 'address'> & { item: ItemDetail }): ReactElement {
   const t = useT();
-  const act = useAct();
-  const { values, change } = form;
-
-  async function setToVisit(toVisit: boolean): Promise<void> {
-    if (!toVisit || item.toVisit || (await act((api) => api.checkFeature('toVisit'))).ok) change({ toVisit });
-  }
-
-  const placeLine = (name: 'shopName' | 'address', icon: IconShape): ReactElement => (
+  const line = (name: keyof typeof values, icon: IconShape): ReactElement => (
     <TextField
-      form={form}
-      name={name}
+      {...{ name, change }}
+      value={values[name]}
       variant={name === 'shopName' ? 'strong' : 'body'}
       labelHidden
       placeholder={t(`item.${name}`)}
       leading={<Icon shape={icon} size={18} tone="muted" />}
     />
   );
+  return (
+    <Section title={t('item.place')}>
+      <PinSection item={item}>
+        {line('shopName', Store)}
+        {line('address', MapPin)}
+      </PinSection>
+    </Section>
+  );
+});
+
+const Visit = memo(function Visit({
+  item,
+  eventDate,
+  toVisit,
+  change,
+}: Part<'eventDate' | 'toVisit'> & { item: ItemDetail }): ReactElement {
+  const t = useT();
+  const act = useAct();
+
+  async function setToVisit(on: boolean): Promise<void> {
+    if (!on || item.toVisit || (await act((api) => api.checkFeature('toVisit'))).ok) change({ toVisit: on });
+  }
 
   return (
+    <Group>
+      <DateRow label={t('item.date')} value={eventDate} onChange={(day) => change({ eventDate: day })} />
+      <SwitchRow icon={Flag} title={t('item.toVisit')} value={toVisit} onChange={setToVisit} />
+      {item.pin && <AddToPlanRow itemId={item.id} />}
+    </Group>
+  );
+});
+
+const Labels = memo(function Labels({ genreId, tagInput, change }: Part<'genreId' | 'tagInput'>): ReactElement {
+  const t = useT();
+  return (
     <>
-      <Section title={t('item.place')}>
-        <PinSection item={item}>
-          {placeLine('shopName', Store)}
-          {placeLine('address', MapPin)}
-        </PinSection>
-      </Section>
-      <Group>
-        <DateRow label={t('item.date')} value={values.eventDate} onChange={(eventDate) => change({ eventDate })} />
-        <SwitchRow icon={Flag} title={t('item.toVisit')} value={values.toVisit} onChange={setToVisit} />
-        {item.pin && <AddToPlanRow itemId={item.id} />}
-      </Group>
       <Section title={t('item.genre')}>
         <ChipWrap>
-          <GenreChips value={values.genreId} onChange={(genreId) => change({ genreId })} />
+          <GenreChips value={genreId} onChange={(id) => change({ genreId: id })} />
         </ChipWrap>
       </Section>
       <Section title={t('item.tags')}>
-        <TagEditor value={values.tagInput} onChange={(tagInput) => change({ tagInput })} />
+        <TagEditor value={tagInput} onChange={(input) => change({ tagInput: input })} />
       </Section>
+    </>
+  );
+});
+
+/** In parts, so that a typed character draws only its own part again. */
+export function ItemFields({ item, form: { values, change } }: { item: ItemDetail; form: ItemForm }): ReactElement {
+  const { shopName, address, eventDate, toVisit, genreId, tagInput } = values;
+  return (
+    <>
+      <Place {...{ item, shopName, address, change }} />
+      <Visit {...{ item, eventDate, toVisit, change }} />
+      <Labels {...{ genreId, tagInput, change }} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import FileQuestionMark from 'lucide-react-native/icons/file-question-mark';
 import Trash from 'lucide-react-native/icons/trash';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import { hostOf } from '../../core/links/url';
@@ -38,6 +38,8 @@ function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deletin
   const deleteItems = useDeleteItems();
   const [act, busy] = useBusyAct();
   const form = useItemForm(item);
+  // The photo, the title and the note answer the tap. What lies under them is drawn straight after.
+  const opened = useDeferredValue(true, false);
   const allowLeaving = useLeaveGuard(form.unsaved);
 
   async function save(): Promise<void> {
@@ -72,9 +74,13 @@ function ItemEditor({ item, onDeleting }: { item: ItemDetail; onDeleting(deletin
           {wide && <PostText item={item} />}
         </Stack>
         <Stack gap="xl" fill={wide}>
-          <OrganizeSection item={item} form={form} />
-          <ItemFields item={item} form={form} />
-          {!wide && <PostText item={item} />}
+          {opened && (
+            <>
+              <OrganizeSection item={item} form={form} />
+              <ItemFields item={item} form={form} />
+              {!wide && <PostText item={item} />}
+            </>
+          )}
         </Stack>
       </Stack>
     </Screen>

@@ -1,3 +1,4 @@
+import { useCallback, useMemo } from 'react';
 import type { ItemDetail } from '../../core/commands/items/browse';
 import type { ItemEdits } from '../../core/library/edits';
 import { useKeptState } from '../shared/kept-state';
@@ -15,6 +16,7 @@ export interface ItemForm {
   /** What differs from the stored item. */
   edits: ItemEdits;
   unsaved: boolean;
+  /** The same function while the item is the same, so that fields which have not changed are not drawn again. */
   change(values: Partial<FormValues>): void;
   /** Call once `edits` have been stored. Anything typed since is kept. */
   markSaved(): void;
@@ -36,21 +38,36 @@ function differing<T extends object>(values: T, from: T): Partial<T> {
   ) as Partial<T>;
 }
 
+function storedIn({
+  title,
+  note,
+  genreId,
+  eventDate,
+  toVisit,
+  shopName,
+  address,
+}: ItemDetail): Required<Changes['fields']> {
+  return { title, note, genreId, eventDate, toVisit, shopName: shopName ?? '', address: address ?? '' };
+}
+
 export function useItemForm(item: ItemDetail): ItemForm {
   const [changes, setChanges] = useKeptState(`item ${item.id}`, NONE);
-  const { title, note, genreId, eventDate, toVisit } = item;
-  const stored = {
-    title,
-    note,
-    genreId,
-    eventDate,
-    toVisit,
-    shopName: item.shopName ?? '',
-    address: item.address ?? '',
-  };
+  const change = useCallback<ItemForm['change']>(
+    ({ tagInput: input, ...fields }) =>
+      setChanges((before) => ({
+        fields: differing({ ...before.fields, ...fields }, storedIn(item)),
+        tags: input
+          ? { added: without(input.tags, item.tags), removed: without(item.tags, input.tags), typed: input.typed }
+          : before.tags,
+      })),
+    [item, setChanges],
+  );
 
-  const { added, removed, typed } = changes.tags;
-  const tagInput = { tags: [...without(item.tags, removed), ...without(added, item.tags)], typed };
+  const stored = storedIn(item);
+  const tagInput = useMemo(() => {
+    const { added, removed, typed } = changes.tags;
+    return { tags: [...without(item.tags, removed), ...without(added, item.tags)], typed };
+  }, [item.tags, changes.tags]);
   const tags = tagsOf(tagInput);
   const tagsDiffer = tags.length !== item.tags.length || without(tags, item.tags).length > 0;
   const edits: ItemEdits = { ...differing(changes.fields, stored), ...(tagsDiffer && { tags }) };
@@ -59,13 +76,7 @@ export function useItemForm(item: ItemDetail): ItemForm {
     values: { ...stored, ...changes.fields, tagInput },
     edits,
     unsaved: Object.keys(edits).length > 0,
-    change: ({ tagInput: input, ...fields }) =>
-      setChanges((before) => ({
-        fields: differing({ ...before.fields, ...fields }, stored),
-        tags: input
-          ? { added: without(input.tags, item.tags), removed: without(item.tags, input.tags), typed: input.typed }
-          : before.tags,
-      })),
+    change,
     markSaved: () =>
       setChanges((now) => ({
         fields: differing(now.fields, changes.fields),

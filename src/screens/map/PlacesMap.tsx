@@ -1,15 +1,16 @@
 import MapIcon from 'lucide-react-native/icons/map';
-import { lazy, startTransition, Suspense, useDeferredValue, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useState, type ReactElement } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useLanguage, useT } from '../../i18n';
 import { useApp, useOnline } from '../../queries/app';
 import { useSteadyRead } from '../../queries/read';
 import { HAS_BUNDLED_MAP } from '../../ui/map/host';
 import type { MapProps, MapView } from '../../ui/map/props';
+import { loadedOnUse } from '../../ui/loaded-on-use';
 import { Notice } from '../../ui/Notice';
 import { space, themed } from '../../ui/theme';
 
-const MapCanvas = lazy(async () => ({ default: (await import('../../ui/map/MapCanvas')).MapCanvas }));
+const MapCanvas = loadedOnUse(async () => (await import('../../ui/map/MapCanvas')).MapCanvas);
 
 type FromTheApp = 'label' | 'streetStyleUrl' | 'online' | 'names' | 'onUnavailable';
 type Optional = 'interactive' | 'onView';
@@ -39,20 +40,18 @@ export function PlacesMap({ style, interactive = true, onView, ...map }: Props):
   return (
     <View style={[styles.frame, style]}>
       {hasMap && canDraw ? (
-        <Suspense>
-          {due && (
-            <MapCanvas
-              {...{ ...map, interactive, online, names }}
-              label={t('common.tabs.Map')}
-              streetStyleUrl={mapStyleUrl}
-              onView={(next) => {
-                if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
-                onView?.(next);
-              }}
-              onUnavailable={() => setCanDraw(false)}
-            />
-          )}
-        </Suspense>
+        due && (
+          <MapCanvas
+            {...{ ...map, interactive, online, names }}
+            label={t('common.tabs.Map')}
+            streetStyleUrl={mapStyleUrl}
+            onView={(next) => {
+              if (HAS_BUNDLED_MAP) startTransition(() => setView(next));
+              onView?.(next);
+            }}
+            onUnavailable={() => setCanDraw(false)}
+          />
+        )
       ) : (
         <View style={styles.explanation}>
           <Notice icon={MapIcon} title={t('map.noMap')} text={t(hasMap ? 'map.noWebGl' : 'map.noKey')} />

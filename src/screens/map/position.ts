@@ -20,13 +20,17 @@ export interface Locator {
 
 const lost = (): Whereabouts => ({ problem: 'timeout' });
 
+/** A screen starts from this, so that it need not draw its list once with no distances and again with them. */
+let lastKnown: Position | undefined;
+
 /** Where the user is. If they have already allowed it, that is read whenever the screen or the app is shown. */
 export function usePosition(): Locator {
   const { foreground } = useApp();
   const visible = useContext(VisibleContext);
-  const [position, setPosition] = useState<Position>();
+  const [position, setPosition] = useState(lastKnown);
   const [problem, setProblem] = useState<Locator['problem']>();
   const [busy, setBusy] = useState(false);
+  useEffect(() => void (lastKnown = position), [position]);
 
   useEffect(() => {
     if (!visible) return undefined;

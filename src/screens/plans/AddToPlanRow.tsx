@@ -13,7 +13,7 @@ import { Sheet } from '../shared/Sheet';
 import { usePlanDetails } from './PlanCard';
 import { useStartPlan } from './start-plan';
 
-export function AddToPlanRow({ itemId }: { itemId: string }): ReactElement {
+function PlanChoices({ itemId, onClose }: { itemId: string; onClose(): void }): ReactElement {
   const t = useT();
   const act = useAct();
   const toast = useToast();
@@ -21,45 +21,51 @@ export function AddToPlanRow({ itemId }: { itemId: string }): ReactElement {
   const startPlan = useStartPlan();
   const detailsOf = usePlanDetails();
   const plans = useRead('listPlans') ?? [];
-  const [open, setOpen] = useState(false);
-  const holding = plans.filter((plan) => plan.itemIds.includes(itemId));
+  const holds = (plan: PlanSummary): boolean => plan.itemIds.includes(itemId);
 
   function start(): void {
-    setOpen(false);
+    onClose();
     void startPlan([itemId]);
   }
 
   async function choose(plan: PlanSummary): Promise<void> {
-    setOpen(false);
-    if (holding.includes(plan)) navigation.navigate('Plan', { id: plan.id });
+    onClose();
+    if (holds(plan)) navigation.navigate('Plan', { id: plan.id });
     else if ((await act((api) => api.addStops(plan.id, [itemId]))).ok)
       toast({ text: t('plans.addedTo', { name: plan.name }) });
   }
 
   return (
+    <Sheet title={t('plans.addTo')} onClose={onClose}>
+      <Group>
+        <Row icon={Plus} tone="accent" title={t('plans.new')} onPress={start} />
+        {plans.map((plan) => (
+          <Row
+            key={plan.id}
+            icon={holds(plan) ? Check : Route}
+            title={plan.name}
+            detail={holds(plan) ? t('plans.alreadyIn') : detailsOf(plan)}
+            onPress={() => void choose(plan)}
+          />
+        ))}
+      </Group>
+    </Sheet>
+  );
+}
+
+export function AddToPlanRow({ itemId }: { itemId: string }): ReactElement {
+  const t = useT();
+  const names = useRead('listPlanNamesWith', itemId) ?? [];
+  const [open, setOpen] = useState(false);
+  return (
     <>
       <Row
         icon={Route}
         title={t('plans.addTo')}
-        detail={holding.length > 0 ? t('plans.inPlans', { names: holding.map(({ name }) => name).join(', ') }) : ''}
+        detail={names.length > 0 ? t('plans.inPlans', { names: names.join(', ') }) : ''}
         onPress={() => setOpen(true)}
       />
-      {open && (
-        <Sheet title={t('plans.addTo')} onClose={() => setOpen(false)}>
-          <Group>
-            <Row icon={Plus} tone="accent" title={t('plans.new')} onPress={start} />
-            {plans.map((plan) => (
-              <Row
-                key={plan.id}
-                icon={holding.includes(plan) ? Check : Route}
-                title={plan.name}
-                detail={holding.includes(plan) ? t('plans.alreadyIn') : detailsOf(plan)}
-                onPress={() => void choose(plan)}
-              />
-            ))}
-          </Group>
-        </Sheet>
-      )}
+      {open && <PlanChoices itemId={itemId} onClose={() => setOpen(false)} />}
     </>
   );
 }

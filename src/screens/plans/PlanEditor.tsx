@@ -1,5 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import { placeName } from '../../core/plans/place';
 import { useT } from '../../i18n';
@@ -26,7 +27,7 @@ interface Props {
 }
 
 const styles = StyleSheet.create({
-  panes: { alignItems: 'stretch' },
+  panes: { flex: 1, flexDirection: 'row' },
   side: { flexGrow: 0, flexBasis: 480 },
   content: {
     ...column,
@@ -62,7 +63,8 @@ export function PlanEditor({ stops, edits, onTick, children }: Props): ReactElem
   const map = <RouteMap stops={stops} onStopPress={setOpenId} />;
 
   return (
-    <Inline gap="none" fill style={styles.panes}>
+    // Here and not at the app's root, so that the gesture and animation libraries load with the first plan.
+    <GestureHandlerRootView style={styles.panes}>
       <Animated.ScrollView
         ref={scroll}
         keyboardShouldPersistTaps="handled"
@@ -87,6 +89,6 @@ export function PlanEditor({ stops, edits, onTick, children }: Props): ReactElem
       </Animated.ScrollView>
       {wide && map}
       {open && <StopSheet stop={open} stops={stops} changes={changes} onClose={() => setOpenId(null)} />}
-    </Inline>
+    </GestureHandlerRootView>
   );
 }

@@ -5,7 +5,7 @@ import { LIMITS } from '../../core/model';
 import { fold } from '../../core/text/fold';
 import { tagName } from '../../core/text/tidy';
 import { useT } from '../../i18n';
-import { useRead } from '../../queries/read';
+import { useSteadyRead } from '../../queries/read';
 import { Chip, ChipWrap } from '../../ui/Chip';
 import { Field } from '../../ui/Field';
 import { IconButton } from '../../ui/IconButton';
@@ -34,9 +34,8 @@ export function tagsOf({ tags, typed }: TagInput): string[] {
 export function TagEditor({ value, onChange }: { value: TagInput; onChange(value: TagInput): void }): ReactElement {
   const t = useT();
   const { tags, typed } = value;
-  const sought = fold(tagName(typed));
-  const suggestions = (useRead('listTags') ?? [])
-    .filter(({ name }) => !tags.includes(name) && fold(name).includes(sought))
+  const suggestions = (useSteadyRead('listTags', typed, SUGGESTED + tags.length) ?? [])
+    .filter(({ name }) => !tags.includes(name))
     .slice(0, SUGGESTED);
   const tooLong = tagsOf(value).some((name) => name.length > LIMITS.tagName);
   const commit = (): void => void (tooLong || onChange({ tags: tagsOf(value), typed: '' }));

@@ -40,7 +40,7 @@ export function onBackButton(run: () => void): () => void {
 }
 
 const isDrawn = (element: Element | null): element is HTMLElement =>
-  element !== null && element !== document.body && element.getClientRects().length > 0;
+  element !== null && element !== document.body && element.checkVisibility();
 
 /**
  * A browser drops the focus when the screen that had it is hidden. Give the result to a screen's root: on opening its

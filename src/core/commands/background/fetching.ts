@@ -5,7 +5,6 @@ import { readItem, updateItem } from '../../library/items';
 import { linkIdentity } from '../../links/identity';
 import { sourceKindOf } from '../../links/source';
 import { LIMITS } from '../../model';
-import { fetchPreview } from '../../pages/fetch-preview';
 import type { FetchProblem, FetchResult, Preview } from '../../pages/result';
 import { newJob, postponed, writeJob, type FetchJob } from '../../saving/fetch-jobs';
 import { transact, type Core } from '../core';
@@ -87,6 +86,8 @@ export async function runFetchJob(core: Core, job: FetchJob): Promise<void> {
   if (!item) return;
 
   const language = await readLanguage(core);
+  // The HTML parser and its tables would otherwise be a part of every launch.
+  const { fetchPreview } = await import('../../pages/fetch-preview');
   const { result, interrupted } = await watched(core, () => fetchPreview(core.http, item.url, language));
   // That was not the page's fault, so the item stays pending and its job is run again.
   if (interrupted && 'problem' in result) return;

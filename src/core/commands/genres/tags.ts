@@ -2,7 +2,9 @@ import { checkedTag, readTags } from '../../library/tags';
 import { existing } from '../../refusal';
 import { reading, transact, type Core } from '../core';
 
-export const listTags = reading(['tags', 'itemTags'], ({ db }) => readTags(db));
+export const listTags = reading(['tags', 'itemTags'], ({ db }, sought?: string, limit?: number) =>
+  readTags(db, sought, limit),
+);
 
 /** If another tag already has the name, changes nothing and returns that tag, so that a merge can be offered. */
 export function renameTag(core: Core, id: string, typed: string): Promise<{ id: string; name: string } | null> {

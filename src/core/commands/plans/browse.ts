@@ -38,6 +38,12 @@ export const listPlans = reading(TABLES, async ({ db, clock }, on?: Day): Promis
   return plans.map((plan) => ({ ...plan, covers: coverIds(plan).flatMap((id) => cards.get(id) ?? []) }));
 });
 
+/** The plans that stop at an item, the newest first. */
+export const listPlanNamesWith = reading(['plans', 'planStops'], async ({ db }, itemId: string): Promise<string[]> => {
+  const stops = db.selectFrom('planStops').innerJoin('plans', 'plans.id', 'planId').where('itemId', '=', itemId);
+  return (await stops.select('name').orderBy('createdAt', 'desc').execute()).map(({ name }) => name);
+});
+
 export const readCalendarMonth = reading(['items', 'genres', 'plans'], ({ db }, month: string) => readMonth(db, month));
 
 /** Of any number of items, the first that have pins and fit in a plan, and how many others there were. */
