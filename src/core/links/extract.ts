@@ -1,6 +1,6 @@
 import { LIMITS } from '../model';
 import { advertStart } from './adverts';
-import { linkAtStartOf } from './link-end';
+import { linkAtStartOf, pastedApart } from './link-end';
 import { isWebLink } from './url';
 
 /** A stretch of text that is not prose: a link, or, with no `url`, a sharing app's advert. */
@@ -27,10 +27,20 @@ const RUN = new RegExp(
 /** A lone word after the scheme is a link cut short. */
 const HAS_REAL_HOST = /^https?:\/\/(?:localhost|\[|[^/?#.:]+[.:/][^.])/i;
 
+function* runsIn(text: string): Generator<{ run: string; start: number }> {
+  for (const { 0: whole, index } of text.matchAll(RUN)) {
+    if (whole.length > LIMITS.url) continue;
+    let start = index;
+    for (const run of pastedApart(whole)) {
+      yield { run, start };
+      start += run.length;
+    }
+  }
+}
+
 export function findLinks(text: string): LinkSpan[] {
   const spans: LinkSpan[] = [];
-  for (const { 0: run, index: start } of text.matchAll(RUN)) {
-    if (run.length > LIMITS.url) continue;
+  for (const { run, start } of runsIn(text)) {
     let url = linkAtStartOf(run);
     // Ids can end in an underscore, so one is Markdown's only if it also opens the link.
     if (text[start - 1] === '_') url = url.replace(/__?$/, '');

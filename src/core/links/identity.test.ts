@@ -8,9 +8,12 @@ const PAGES = `
 a.test/x WWW.A.test./x/ a.test:443/y/../x?utm_id=1&fbclid=2&msclkid=3&ttclid=4 a.test/x#menu a.test/x#:~:text=a,b a.test/%78#/
 a.test/X
 a.test/x?ref=1
-a.test/x#/1
+a.test/x#/1 a.test/x#/1?utm_source=line
+a.test/x#/1?id=2
 a.test/x#tab=2
 m.a.test/x
+www.test/x
+test/x
 a.test/a%2Fb
 a.test/a/b
 a.test/?a=1&b=2 a.test?b=2&amp;a=1
@@ -20,7 +23,8 @@ a.test/?q=%8B%69 a.test/?q=%8b%69
 a.test/?q=%8B%6A
 a.test/?q=c%2B
 a.test/?q=c+
-instagram.com/reel/A/?igsh=1 instagram.com/reel/A instagram.com/mika/p/A/ instagram.com/tv/A
+instagram.com/reel/A/?igsh=1 instagram.com/reel/A instagram.com/mika/p/A/ instagram.com/tv/A instagram.com/reels/videos/A/
+instagram.com/reels/videos/B/
 instagram.com/share/reel/A
 instagram.com/reels/audio/1
 instagram.com/reels/audio/2
@@ -36,6 +40,8 @@ vt.tiktok.com/ZT8/?k=1 vt.tiktok.com/ZT8
 threads.net/@a/post/C1?xmt=1 threads.com/t/C1
 facebook.com/reel/5?mibextid=1 m.facebook.com/watch/?v=5 facebook.com/cafe/videos/5/
 jp.pinterest.com/pin/44/sent/?invite_code=1 pinterest.co.uk/pin/tea-room--44/
+pinterest.com/pin/create/button/?url=a
+pinterest.com/pin/create/button/?url=b
 old.reddit.com/r/kyoto/comments/ab1/tea/?share_id=1 redd.it/ab1
 reddit.com/r/kyoto/comments/ab1/tea/cd2/
 amazon.co.jp/-/en/dp/B0TESTTEST?th=1 amazon.co.jp/exec/obidos/ASIN/B0TESTTEST/a-22

@@ -44,7 +44,9 @@ function fragmentKey(fragment: string): string {
   if (!fragment) return '';
   const route = fragment.split(':~:', 1)[0] ?? '';
   if (!CHOOSES_CONTENT.test(route) || EMPTY_ROUTE.test(route)) return '';
-  return route.split('&').every((pair) => TRACKING.test(pair.split('=', 1)[0] ?? '')) ? '' : `#${pathKey(route)}`;
+  if (route.split('&').every((pair) => TRACKING.test(pair.split('=', 1)[0] ?? ''))) return '';
+  const [path = '', ...query] = route.split('?');
+  return `#${pathKey(path)}${queryKey(query.join('?'))}`;
 }
 
 const addressKey = (host: string, link: LinkParts, tracking?: RegExp): string =>

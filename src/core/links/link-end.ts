@@ -15,8 +15,11 @@ const AUTHORITY = /^https?:\/\/(?:[\w.:%-]*@)?(?:\[[\da-f:.]+\]|[\p{L}\p{N}\p{M}
 const PROSE_AFTER_DOMAIN = new RegExp(`(\\.[A-Za-z\\d]+)[${CJK}](?![^.]*\\.[A-Za-z]{2})`);
 /** Whoever escaped the link's other letters would have escaped these too. */
 const ESCAPED_TEXT = /%[89AB][\dA-F]$/i;
+/** A value in Base64, as Instagram's share links end. */
+const PADDED_VALUE = /=[A-Za-z\d]+==?$/;
 const BRACKETS = /[()[\]{}]/g;
-const TRAILING_MARKS = ".,;:!?'’*~|・";
+const TRAILING_MARKS = ".,;:!?'’*~|・،؛؟।";
+const BEFORE_INNER_SCHEME = /(?<=[/=])(?=https?:\/\/)/i;
 
 function upToHostEnd(run: string): string {
   const authority = AUTHORITY.exec(run)?.[0] ?? '';
@@ -28,6 +31,20 @@ function upToHostEnd(run: string): string {
 function isWholeLink(text: string): boolean {
   const link = splitLink(text);
   return link !== null && (isShortLink(text) || pageIdOf(siteOf(link.host), link) !== null);
+}
+
+/** Whether a link is complete, and so cannot be carrying the next one as an archive or a redirect does. */
+const hasEnded = (link: string): boolean => (link.endsWith('=') ? PADDED_VALUE.test(link) : isWholeLink(link));
+
+/** Cuts a run of text wherever one link was pasted straight after another. */
+export function pastedApart(run: string): string[] {
+  const pieces = run.split(BEFORE_INNER_SCHEME);
+  const links: string[] = [];
+  pieces.forEach((piece, i) => {
+    const isNew = i === 0 || hasEnded(pieces[i - 1] ?? '');
+    links.push(isNew ? piece : links.pop() + piece);
+  });
+  return links;
 }
 
 /** Whether `rest`, which starts with Japanese, Chinese or Korean, is a sentence written hard against `link`. */
@@ -79,7 +96,7 @@ export function withoutPunctuation(run: string): string {
 
 /** The link at the start of a run of text that has no spaces in it. */
 export function linkAtStartOf(run: string): string {
-  // A bar separates values in a query, but before one it is a table's or a label's.
-  const link = upToHostEnd(run.replace(/^([^?#|]*)\|.*/, '$1'));
+  // A bar separates values in a query, but before one it is a table's or a label's. `[/` closes a forum's tag.
+  const link = upToHostEnd(run.replace(/^([^?#|]*)\|.*|\[\/.*/, '$1'));
   return withoutPunctuation(HAS_CJK.test(link) ? upToProse(link) : link);
 }

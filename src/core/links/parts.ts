@@ -38,15 +38,16 @@ export function splitLink(link: string): LinkParts | null {
     parts.path = url.pathname;
   }
   parts.scheme = 'web';
-  if (parts.host.startsWith('www.')) parts.host = parts.host.slice(4);
+  if (parts.host.startsWith('www.') && parts.host.includes('.', 4)) parts.host = parts.host.slice(4);
   return parts;
 }
 
 /** Gives the decoded value of the first of these parameters that has one, or ''. */
 export type Parameter = (...names: string[]) => string;
 
+/** A link that was copied from a page's markup has `&amp;` between its parameters. */
 export function parametersOf(query: string): Parameter {
-  const parameters = new URLSearchParams(query);
+  const parameters = new URLSearchParams(query.replaceAll('&amp;', '&'));
   return (...names) => {
     for (const name of names) {
       const value = parameters.get(name);

@@ -28,7 +28,7 @@ const SOCIAL: Site[] = [
   {
     hosts: INSTAGRAM,
     home: 'instagram.com',
-    ids: [/^(?:\/(?!share\/|stories\/|explore\/)[\w.]+)?\/(?:p|reels?|tv)\/(?!audio\/)([\w-]+)/],
+    ids: [/^(?:\/(?!share\/|stories\/|explore\/)[\w.]+)?\/(?:p|reels\/videos|reels?|tv)\/(?!audio\/)([\w-]+)/],
     tracking: names('hl img_index ig_rid ig_mid'),
     caseless: /^\/[\w.]+\/?$/,
   },
@@ -64,7 +64,7 @@ const SOCIAL: Site[] = [
   {
     hosts: /^(?:(?:m|[a-z]{2})\.)?pinterest\.(?:com|(?:com?\.)?[a-z]{2})$/,
     home: 'pinterest.com',
-    ids: [/^\/pin\/(?:[^/?]*--)?([\w-]+)[/?]/],
+    ids: [/^\/pin\/(?!create\/|find\/)(?:[^/?]*--)?([\w-]+)[/?]/],
     tracking: names('invite_code sender sfo'),
   },
   { hosts: hosts('redd.it'), home: 'reddit.com', ids: [/^\/(\w+)\/?\?/] },

@@ -31,6 +31,8 @@ test.each(
   google.com/maps/place/34%C2%B030'36.0%22N+135%C2%B045'36.0%22E/@1,2,9z maps.google.com/?q=8Q6QGQ66+22
   maps.google.com/?saddr=1,2&daddr=3,4+to:34.51,135.76 comgooglemaps://?q=34.51,135.76 google.navigation:q=34.51,135.76
   plus.codes/8Q6QGQ66+22 maps.apple.com/?daddr=34.51,135.76 osm.org/?mlat=34.51&mlon=135.76#map=9/1/2
+  google.com/maps/dir/''/'34.51,135.76'/@1,2,9z maps.google.com/?z=9&amp;q=34.51,135.76
+  osm.org/query?lat=34.51&lon=135.76#map=9/1/2 osm.org/search?lat=34.51&lon=135.76#map=9/1/2
   waze://?ll=34.51,135.76 yandex.com/maps/?pt=135.76,34.51,pm2~1,2 kakaomap://route?sp=1,2&ep=34.51,135.76`),
 )('%s is a pin', (link) => {
   expect(readMapLink(link)).toEqual({ pin: at('exact') });

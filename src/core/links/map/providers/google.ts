@@ -11,6 +11,8 @@ const FEATURE = /!1s0x[\da-f]+:(0x[\da-f]+)/gi;
 const PIN = /!3d(-?[\d.]+)!4d(-?[\d.]+)/g;
 /** A route's stops and an embedded map's camera have the longitude first. `!1m2` marks a dragged bend, not a stop. */
 const STOP = /(?<!!1m2)!1d(-?[\d.]+)!2d(-?[\d.]+)/g;
+/** Google quotes a stop that was typed as coordinates. The last quote is lost where it ends the link. */
+const QUOTED = /^'(?=[-\d]|'|$)([^']*)'?$/;
 const EMBED_CAMERA = /!2d(-?[\d.]+)!3d(-?[\d.]+)/;
 
 export const isGoogleMaps = ({ host, path }: LinkParts): boolean =>
@@ -36,7 +38,7 @@ function namedIn(data: string): { cid?: string; point: Point | null } {
 
 /** A route's camera is somewhere between its ends, so it never stands in for the destination. */
 function readRoute(destination: string, data: string): StatedPlace {
-  const place = readQuery(destination.split(' to:').at(-1) ?? '');
+  const place = readQuery((destination.split(' to:').at(-1) ?? '').replace(QUOTED, '$1'));
   const stop = [...data.matchAll(STOP)].at(-1);
   if (place.pin || !stop || /!1m(?:0|2!1m1)/.test(data.slice(stop.index))) return place;
   return { ...place, pin: exact(fromGoogleDatum(pointAt(stop[2], stop[1]))) };

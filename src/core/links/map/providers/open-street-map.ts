@@ -28,9 +28,13 @@ export const openStreetMap: MapProvider = {
     if (code) return { pin: (/(?:^|&)m(?:$|[=&])/.test(query) ? exact : view)(decodeShortLink(code)) };
     if (path.startsWith('/directions')) return readQuery(parameter('route').split(';')[1] || parameter('to'));
 
+    const point = pointAt(parameter('lat'), parameter('lon'));
+    // "Query features" and "Show address" ask about the point that was clicked.
+    if (point && /^\/(?:query|search)/.test(path)) return { pin: exact(point) };
+
     const marker = pointAt(parameter('mlat'), parameter('mlon')) ?? latLng(parameter('marker'));
     if (marker) return { pin: exact(marker) };
     const [, lat, lng] = parametersOf(fragment)('map').split('/');
-    return seenFrom(readQuery(parameter('query')), pointAt(lat, lng) ?? pointAt(parameter('lat'), parameter('lon')));
+    return seenFrom(readQuery(parameter('query')), pointAt(lat, lng) ?? point);
   },
 };
