@@ -35,9 +35,22 @@ function* structuredImages({ things }: Page): Generator<string> {
   }
 }
 
+/** A `srcset` lists its sizes from the smallest, as a rule. */
+const largestIn = (srcset = ''): string =>
+  srcset
+    .trim()
+    .split(/,\s+|(?<=\d[wx]),/)
+    .at(-1)
+    ?.split(/\s/, 1)[0] ?? '';
+
 /** A lazy-loading page keeps a placeholder in `src`. */
 const addressOf = (img: Attributes): string =>
-  img['data-src'] ?? img['data-lazy-src'] ?? img['data-original'] ?? img.src ?? '';
+  img['data-src'] ||
+  img['data-lazy-src'] ||
+  img['data-original'] ||
+  largestIn(img['data-srcset']) ||
+  img.src ||
+  largestIn(img.srcset);
 
 const pixels = (size: string | undefined): number => Number(size?.replace(/px$/, '') || NaN);
 

@@ -98,3 +98,11 @@ describe('walls', () => {
     expect(read(html, url)?.title).toBeTruthy();
   });
 });
+
+test.each(['src="/blank.gif" data-srcset', 'data-src="" srcset'])(
+  'takes the largest picture from <img %s>',
+  (start) => {
+    const html = `<title>Tart</title><img ${start}="/s.jpg 400w, /w_800,h_600/l.jpg 800w">`;
+    expect(read(html)?.imageUrls).toEqual(['https://guide.example/w_800,h_600/l.jpg']);
+  },
+);

@@ -5,6 +5,7 @@ import { oneLine } from '../../text/tidy';
 export type Thing = Record<string, unknown>;
 
 const MOST_VALUES = 200;
+const TRAILING_COMMA = /,(?= *[}\]])/g;
 
 export const isThing = (value: unknown): value is Thing =>
   typeof value === 'object' && value !== null && !Array.isArray(value);
@@ -36,14 +37,19 @@ export function resolve(thing: Thing, among: Thing[]): Thing {
   return (!thing['@type'] && id !== undefined && among.find((other) => other['@id'] === id)) || thing;
 }
 
-function parse(script: string): unknown {
-  // Sites wrap the JSON in comments or CDATA, end it with a semicolon, and leave raw line breaks in its strings.
-  const json = script.slice(script.search(/\{|\[\s*\{/), Math.max(script.lastIndexOf('}'), 0) + 1);
+function parseStrictly(json: string): unknown {
   try {
-    return JSON.parse((json.startsWith('[') ? `${json}]` : json).replace(/[\t\n\r]+/g, ' '));
+    return JSON.parse(json);
   } catch {
     return null;
   }
+}
+
+function parse(script: string): unknown {
+  // Sites wrap the JSON in comments or CDATA, end it with a semicolon, and leave raw line breaks in its strings.
+  const json = script.slice(script.search(/\{|\[\s*\{/), Math.max(script.lastIndexOf('}'), 0) + 1);
+  const line = (json.startsWith('[') ? `${json}]` : json).replace(/[\t\n\r]+/g, ' ');
+  return parseStrictly(line) ?? parseStrictly(line.replace(TRAILING_COMMA, ''));
 }
 
 /** What a page's JSON-LD scripts describe at their top level. A broken script is passed over. */

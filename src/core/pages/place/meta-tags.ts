@@ -2,6 +2,7 @@ import type { Pin, StatedPlace } from '../../model';
 import { metaValue } from '../html/outline';
 import type { Page } from '../html/page';
 import { pinOf, placeOfThing } from './stated';
+import { isShopFront } from './subject';
 
 const PLACE_TYPE = /place|business|restaurant|hotel|cafe|\bbar\b|landmark|venue/i;
 /** Fewer decimals than a building needs stand for a town. */
@@ -9,14 +10,17 @@ const PRECISE_PAIR = /^(-?\d{1,2}\.\d{4,})[;,\s]+(-?\d{1,3}\.\d{4,})$/;
 
 /**
  * The place in Open Graph's tags. Site builders put the owner's `og:latitude` on every page, so that counts only
- * where the page's type is a place; `place:location:latitude`, or a site's own form of it, is set page by page.
+ * where the page's type is a place; `place:location:latitude`, or a site's own form of it, is set page by page,
+ * unless an inner page calls itself the website, which shows that its tags are the same everywhere.
  */
 export function openGraphPlace(page: Page, name: string): StatedPlace | null {
-  const isPlace = PLACE_TYPE.test(metaValue(page, 'og:type') ?? '');
+  const type = metaValue(page, 'og:type') ?? '';
+  const isPlace = PLACE_TYPE.test(type);
   const names = [...page.meta.keys()];
   const ending = (...ends: string[]): string | undefined =>
     metaValue(page, ...names.filter((each) => ends.some((end) => each.endsWith(`:${end}`))));
-  if (!isPlace && !ending('location:latitude')) return null;
+  const isSiteWide = type === 'website' && !isShopFront(page);
+  if (!isPlace && (isSiteWide || !ending('location:latitude'))) return null;
   return placeOfThing({
     name,
     latitude: ending('location:latitude') ?? ending('latitude'),

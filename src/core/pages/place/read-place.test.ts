@@ -23,6 +23,22 @@ test.each([
   ['a listing', listing + jsonLd(shop)],
   ['a listing beside its neighbours', listing + jsonLd([elsewhere, cafe])],
   ['a listing beside its publisher', listing + jsonLd({ ...elsewhere, '@type': 'Organization' }, cafe)],
+  [
+    'a listing whose address and position are references',
+    listing +
+      jsonLd({
+        '@graph': [
+          { ...cafe, address: { '@id': '#a' }, geo: { '@id': '#g' } },
+          { '@id': '#a', '@type': 'PostalAddress', ...address },
+          { '@id': '#g', '@type': 'GeoCoordinates', ...geo },
+        ],
+      }),
+  ],
+  ['a listing with a trailing comma', listing + jsonLd(cafe).replace('}}', '}, }')],
+  [
+    'a sight with its address under `location`',
+    listing + jsonLd({ '@type': 'Museum', name: 'Moon Cafe', location: shop }),
+  ],
   ['a review', `<title>Best tart</title>${jsonLd({ '@type': 'Review', itemReviewed: shop })}`],
   ['an event', `<title>Jazz night</title>${jsonLd({ '@type': 'MusicEvent', name: 'Jazz night', location: shop })}`],
   [
@@ -107,3 +123,37 @@ test.each(['谷中5-6-7', '台東区谷中5-6-7', '東京都台東区谷中5-6-7
     expect(read(listing + jsonLd({ ...cafe, address: inJapan }))?.place?.address).toBe('東京都台東区谷中5-6-7');
   },
 );
+
+test("a café's own page may name it as its main entity, but its articles are not about it", () => {
+  const own = (type: string) =>
+    read(post + jsonLd({ '@type': type, mainEntity: cafe }), 'https://mooncafe.example/plums');
+  expect(own('WebPage')?.place).toEqual(found);
+  expect(own('Article')?.place).toBeNull();
+});
+
+test('a story about a company has no place', () => {
+  const story = { '@type': 'NewsArticle', about: { '@type': 'Corporation', name: 'Kettle Works', address } };
+  expect(read(`<title>Kettle Works is sold</title>${jsonLd(story)}`)?.place).toBeNull();
+});
+
+test.each([
+  [
+    "a story's town",
+    { '@type': 'NewsArticle', contentLocation: { name: 'Whitby', address: { addressLocality: 'Whitby' }, geo } },
+  ],
+  ['the region that a guide covers', { '@type': 'TouristDestination', name: 'Yorkshire', geo }],
+  ["a tourist board's office", { '@type': 'TouristInformationCenter', name: 'Visit Whitby', address }],
+  ["a theatre company's office", { '@type': 'TheaterGroup', name: 'Quay Players', address }],
+  ["a profiled company's office", { '@type': 'ProfilePage', mainEntity: { '@type': 'Corporation', address } }],
+  ["a template's empty field", { '@type': 'Restaurant', name: 'Moon Cafe', address: { streetAddress: 'null' } }],
+])('%s is no place', (_, thing) => {
+  expect(read(`<title>A week of rain</title>${jsonLd(thing)}`)?.place).toBeNull();
+});
+
+test('a position among site-wide tags counts only on the front page', () => {
+  const html =
+    listing +
+    meta({ 'og:type': 'website', 'place:location:latitude': '54.4858', 'place:location:longitude': '-0.6152' });
+  expect(read(html, 'https://mooncafe.example/')?.place?.pin).toEqual(pin);
+  expect(read(html, 'https://mooncafe.example/privacy')?.place).toBeNull();
+});

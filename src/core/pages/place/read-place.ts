@@ -6,21 +6,22 @@ import { hasType, resolve, textOf, thingsOf, type Thing } from '../html/things';
 import { nameKey, titleParts } from '../title';
 import { geoTagPin, openGraphPlace } from './meta-tags';
 import { markedUpThings } from './microdata';
-import { placeOfThing, statedPlace } from './stated';
+import { placeOfThing, statedPlace, withLocation } from './stated';
 import { isBranchPage, isForSale, isNamedInTitle, isShopFront, isSiteOwner, isWork, signsTitle } from './subject';
 
 /** Somewhere that people go for its own sake. */
 const DESTINATION =
-  /Restaurant|Cafe|BarOrPub|Bakery|Brewery|Winery|Distillery|IceCream|FoodEstab|Hotel|Hostel|Motel|Resort|Lodging|BedAndBreakfast|Campground|VacationRental|Tourist|Museum|Park$|Zoo|Aquarium|Landmark|Beach|Temple|Church|Theater|Venue|Stadium|NightClub|ArtGallery|DaySpa/i;
+  /Restaurant|Cafe|BarOrPub|Bakery|Brewery|Winery|Distillery|IceCream|FoodEstab|Hotel|Hostel|Motel|Resort|Lodging|BedAndBreakfast|Campground|VacationRental|TouristAttraction|Museum|Park$|Zoo|Aquarium|Landmark|Beach|Temple|Church|Theater$|Venue|Stadium|NightClub|ArtGallery|DaySpa/i;
 const OFFICE = /Organi[sz]ation$|^(?:Corporation|NGO|Brand|ProfessionalService|Online\w+)$/i;
 const SHOP = /LocalBusiness|Store$/i;
 const NEVER_A_PLACE =
-  /^(?:Person|JobPosting|Web[Ss]ite|WPFooter|WPHeader|PostalAddress|ContactPoint|City|State|Country|AdministrativeArea)$/;
+  /^(?:Person|JobPosting|Web[Ss]ite|WPFooter|WPHeader|PostalAddress|GeoCoordinates|ContactPoint|City|State|Country|AdministrativeArea)$/;
 const EVENT = /Event$|^Festival$/;
 const REVIEW = /^Review/;
 const MOST_SUBJECTS = 50;
 
 const isDestination = (thing: Thing): boolean => hasType(thing, DESTINATION);
+const isOffice = (thing: Thing): boolean => hasType(thing, OFFICE) && !isDestination(thing) && !hasType(thing, SHOP);
 
 /** The place that they all stand for, or null if they stand for several, as on a list or a tour. */
 function theOne(things: Thing[]): StatedPlace | null {
@@ -33,7 +34,7 @@ function theOne(things: Thing[]): StatedPlace | null {
 }
 
 /** What the page says outright that it reviews, depicts or is about, and where its event is held. */
-function declaredSubjects(page: Page, things: Thing[]): Thing[] {
+function declaredSubjects(page: Page, things: Thing[], onWork: boolean): Thing[] {
   const under = (value: unknown): Thing[] => thingsOf(value).map((each) => resolve(each, things));
   const events = things.filter((thing) => hasType(thing, EVENT));
   const heldHere = events.filter(
@@ -41,30 +42,35 @@ function declaredSubjects(page: Page, things: Thing[]): Thing[] {
   );
   const subjects = things.flatMap((thing) => [
     ...(hasType(thing, REVIEW) ? [thing, ...under(thing.itemReviewed)] : []),
-    ...[thing.contentLocation, thing.mainEntity, thing.about].flatMap(under),
+    ...(isDestination(thing) && isNamedInTitle(page, textOf(thing.name)) ? under(thing.location) : []),
+    ...under(thing.contentLocation),
+    // A page about a company is not about its head office.
+    ...[thing.mainEntity, thing.about].flatMap(under).filter((topic) => !isOffice(topic)),
   ]);
   return [...heldHere.flatMap((event) => under(event.location)), ...subjects].filter(
-    (thing, index) => index < MOST_SUBJECTS && !hasType(thing, NEVER_A_PLACE) && !isSiteOwner(page, thing),
+    (thing, index) =>
+      index < MOST_SUBJECTS &&
+      !hasType(thing, NEVER_A_PLACE) &&
+      (!isSiteOwner(page, thing) || isSubject(page, thing, onWork)),
   );
 }
 
 function isSubject(page: Page, thing: Thing, onWork: boolean): boolean {
   if (hasType(thing, NEVER_A_PLACE)) return false;
-  const isOffice = hasType(thing, OFFICE) && !isDestination(thing) && !hasType(thing, SHOP);
   const name = textOf(thing.name);
   if (isSiteOwner(page, thing)) {
     if (isDestination(thing)) return !onWork || isShopFront(page);
-    return !isOffice && !onWork && (isShopFront(page) || isBranchPage(page, name));
+    return !isOffice(thing) && !onWork && (isShopFront(page) || isBranchPage(page, name));
   }
   if (!onWork && isDestination(thing)) return true;
   if (!isNamedInTitle(page, name) || signsTitle(page, name)) return false;
-  return !onWork || isDestination(thing) || (!isOffice && !isForSale(page));
+  return !onWork || isDestination(thing) || (!isOffice(thing) && !isForSale(page));
 }
 
 function structuredPlace(page: Page, things: Thing[], onWork: boolean): StatedPlace | null {
   const subjects = things.filter((thing) => placeOfThing(thing) && isSubject(page, thing, onWork));
   const named = subjects.filter((thing) => isNamedInTitle(page, textOf(thing.name)));
-  return theOne(named) ?? theOne(declaredSubjects(page, things)) ?? theOne(subjects);
+  return theOne(named) ?? theOne(declaredSubjects(page, things, onWork)) ?? theOne(subjects);
 }
 
 /** Geo tags count only where they name the very place, or on a shop's own front page. */
@@ -86,7 +92,11 @@ const mayMarkUpPlace = (page: Page): boolean =>
 export function placeOf(page: Page, title: string): StatedPlace | null {
   const heading = titleParts(title)[0] ?? '';
   let onWork = isWork(page, page.things);
-  let place = structuredPlace(page, page.things, onWork);
+  let place = structuredPlace(
+    page,
+    page.things.map((thing) => withLocation(thing, page.things)),
+    onWork,
+  );
   if (!place && mayMarkUpPlace(page)) {
     const markedUp = markedUpThings(page.source);
     onWork ||= isWork(page, markedUp);

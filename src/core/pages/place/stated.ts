@@ -1,11 +1,16 @@
 import { pointOf } from '../../links/map/coordinates';
 import { LIMITS, type Pin, type StatedPlace } from '../../model';
 import { shorten } from '../../text/tidy';
-import { isThing, textOf, thingsOf, valuesOf, type Thing } from '../html/things';
+import { isThing, resolve, textOf, thingsOf, valuesOf, type Thing } from '../html/things';
 
 /** Japanese and Chinese addresses run from the region down to the street, with nothing between. */
 const WRITTEN_DOWNWARDS = /[\u3040-\u30ff\u4e00-\u9fff]/;
 const HANGUL = /[\uac00-\ud7af]/;
+
+/** What a site's template prints for a field that was left empty. */
+const BLANK = /^(?:null|undefined|none|n\/a|-+)$/i;
+
+const filledIn = (value: unknown): string => textOf(value).replace(BLANK, '');
 
 export function pinOf(latitude: unknown, longitude: unknown): Pin | undefined {
   const [lat = NaN, lng = NaN] = [latitude, longitude].map((value) => Number(textOf(value).replace(',', '.') || NaN));
@@ -14,18 +19,18 @@ export function pinOf(latitude: unknown, longitude: unknown): Pin | undefined {
 }
 
 function addressLine(address: Thing): string {
-  const street = valuesOf(address.streetAddress).map(textOf).filter(Boolean).join(' ');
-  const [locality, region] = [textOf(address.addressLocality), textOf(address.addressRegion)];
+  const street = valuesOf(address.streetAddress).map(filledIn).filter(Boolean).join(' ');
+  const [locality, region] = [filledIn(address.addressLocality), filledIn(address.addressRegion)];
   const whole = street + locality + region;
   if (WRITTEN_DOWNWARDS.test(locality + region || street) || HANGUL.test(whole)) {
     const gap = HANGUL.test(whole) ? ' ' : '';
     // Sites often put the whole address in the street as well.
     return [locality, region].reduce((line, area) => (line.includes(area) ? line : area + gap + line), street).trim();
   }
-  const postalCode = textOf(address.postalCode);
+  const postalCode = filledIn(address.postalCode);
   if (postalCode && street.includes(',') && street.includes(postalCode)) return street;
   const area = `${region === locality ? '' : region} ${postalCode}`.trim();
-  const parts = [street, locality, area, textOf(address.addressCountry)];
+  const parts = [street, locality, area, filledIn(address.addressCountry)];
   return parts
     .map((part) => part.replace(/,$/, ''))
     .filter(Boolean)
@@ -41,6 +46,12 @@ export function statedPlace(name: string, address: string, pin: Pin | undefined)
   };
 }
 
+/** The thing with its address and coordinates in place, where it gives them by reference. */
+export function withLocation(thing: Thing, among: Thing[]): Thing {
+  const [address, geo] = [thing.address, thing.geo].map((value) => (isThing(value) ? resolve(value, among) : value));
+  return address === thing.address && geo === thing.geo ? thing : { ...thing, address, geo };
+}
+
 /** Where a thing is, or null if it gives neither coordinates nor an address finer than a city. */
 export function placeOfThing(thing: Thing): StatedPlace | null {
   const [given] = valuesOf(thing.address);
@@ -49,8 +60,12 @@ export function placeOfThing(thing: Thing): StatedPlace | null {
   const pin = [...thingsOf(thing.geo), ...thingsOf(address.geo), address, thing]
     .map((geo) => pinOf(geo.latitude, geo.longitude))
     .find(Boolean);
-  const hasStreet = textOf(address.streetAddress) !== '';
+  const hasStreet = filledIn(address.streetAddress) !== '';
+  const name = textOf(thing.name);
+  // A thing that is named as its own town or country is that whole area, and its coordinates only the middle.
+  const areas = [address.addressLocality, address.addressRegion, address.addressCountry].map(textOf);
+  if (!hasStreet && name && areas.includes(name)) return null;
   const line = hasStreet || isThing(given) || !given ? addressLine(address) : textOf(given);
   const isFine = hasStreet || /\d/.test(isThing(given) ? textOf(address.addressLocality) : line);
-  return pin || isFine ? statedPlace(textOf(thing.name), line, pin) : null;
+  return pin || isFine ? statedPlace(name, line, pin) : null;
 }
