@@ -1,4 +1,5 @@
 import { decode, HEAD_BYTES } from './decode';
+import { readBookmarkTree } from './formats/bookmark-tree';
 import { readBookmarks } from './formats/bookmarks';
 import { readGeoJson } from './formats/geojson';
 import { readGpx } from './formats/gpx';
@@ -50,7 +51,12 @@ async function readJson(text: string, intake: Intake): Promise<ImportFormat | nu
   if (Array.isArray(json) && json.length > 0 && json.every((link) => typeof link === 'string')) {
     return readLinkList(json.join('\n'), intake);
   }
-  return (await readGeoJson(json, intake)) ?? (await readInstagram(json, intake)) ?? readTikTok(json, intake);
+  return (
+    (await readGeoJson(json, intake)) ??
+    (await readInstagram(json, intake)) ??
+    (await readBookmarkTree(json, intake)) ??
+    readTikTok(json, intake)
+  );
 }
 
 async function readText(text: string, name: string, intake: Intake): Promise<ImportFormat | null> {

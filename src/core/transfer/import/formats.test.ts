@@ -153,3 +153,20 @@ it('reads a list of links, with any titles beside them', async () => {
     entries: [{ pin: { lat: 35.1, lng: 139.2 } }, { title: 'Soba' }, { url: 'https://www.example.org' }],
   });
 });
+
+describe("a browser's JSON bookmarks", () => {
+  const url = 'https://a.test/tart';
+  const chrome = { name: 'Tart', url, date_added: `${JUNE - Date.UTC(1601, 0, 1)}000` };
+  const firefox = { title: 'Tart', uri: url, dateAdded: JUNE * 1000, iconUri: 'https://a.test/icon' };
+  const menu = { title: 'menu', children: [{ title: 'Baking', children: [firefox, { uri: 'place:sort=8' }, {}] }] };
+
+  it.each([
+    ['Chrome', { roots: { bookmark_bar: { name: 'Bar', children: [{ name: 'Baking', children: [chrome] }] } } }],
+    ['Firefox', { type: 'text/x-moz-place-container', children: [menu] }],
+  ])('are read from %s, with folders as lists', async (_, file) => {
+    expect(await read(JSON.stringify(file))).toMatchObject({
+      format: 'bookmarks',
+      entries: [{ title: 'Tart', url, lists: ['Baking'], tags: [], savedAt: JUNE }],
+    });
+  });
+});
