@@ -51,6 +51,16 @@ describe('genres', () => {
 });
 
 describe('tags', () => {
+  it('are suggested by any part of their name, the most used first', async () => {
+    const device = await startDevice();
+    await device.add({ tags: ['カフェ', '猫カフェ', 'ramen'] });
+    await device.add({ tags: ['猫カフェ'] });
+    const names = async (sought: string, limit: number) =>
+      (await device.api.listTags(sought, limit)).map(({ name }) => name);
+    expect(await names('#かふぇ', 5)).toEqual(['猫カフェ', 'カフェ']);
+    expect(await names('', 1)).toEqual(['猫カフェ']);
+  });
+
   it('offer a merge when renamed to an existing name, and merge without doubling', async () => {
     const device = await startDevice();
     await device.add({ tags: ['cafe', 'coffee'] });
