@@ -1,9 +1,8 @@
 import { useMemo, type ReactElement, type ReactNode } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 import type { Settings } from '../core/commands/settings';
 import { languageFor } from '../core/language';
-import { createI18n } from '../i18n';
+import { createI18n, I18nContext } from '../i18n';
 import { useSystemLook } from '../ui/device/page';
 import { SchemeContext } from '../ui/theme';
 
@@ -20,11 +19,11 @@ export function Look({ language: languageChoice = 'system', appearance = 'system
   useSystemLook({ choice: appearance, scheme, language });
 
   return (
-    <I18nextProvider i18n={i18n}>
+    <I18nContext value={i18n}>
       <SchemeContext value={scheme}>
         <StatusBar barStyle={scheme === 'dark' ? 'light-content' : 'dark-content'} />
         {children}
       </SchemeContext>
-    </I18nextProvider>
+    </I18nContext>
   );
 }

@@ -1,5 +1,5 @@
 import { createInstance, type i18n as I18n } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 import { catalogues } from './catalogues';
 
 export type Language = 'en' | 'ja';
@@ -30,6 +30,9 @@ export function createI18n(language: Language): I18n {
   return i18n;
 }
 
-export const useT = (): I18n['t'] => useTranslation().t;
+/** Another language is another instance, so no card needs a subscription of its own, as react-i18next would give it. */
+export const I18nContext = createContext(createInstance());
 
-export const useLanguage = (): Language => useTranslation().i18n.language as Language;
+export const useT = (): I18n['t'] => useContext(I18nContext).t;
+
+export const useLanguage = (): Language => useContext(I18nContext).language as Language;

@@ -7,6 +7,9 @@ export type ListRef<Item> = FlashListRef<Item>;
 /** What is new at the top is to be seen, not scrolled past. */
 const KEEP_POSITION = { disabled: true };
 
+/** A browser's default is twice a phone's, and every filter would redraw those extra rows. */
+const DRAW_DISTANCE = 250;
+
 const keyOf = ({ id }: { id: string }): string => id;
 
 /** A list of any length, which draws only what is in view. */
@@ -18,6 +21,7 @@ export function List<Item extends { id: string }>(
       keyExtractor={keyOf}
       CellRendererComponent={ListCell}
       maintainVisibleContentPosition={KEEP_POSITION}
+      drawDistance={DRAW_DISTANCE}
       onEndReachedThreshold={1}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
