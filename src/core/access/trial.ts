@@ -1,7 +1,7 @@
 import { DAY_MS, dayOf } from '../days';
 import type { Instant } from '../model';
 
-export const TRIAL_DAYS = 30;
+const TRIAL_DAYS = 30;
 
 export interface Trial {
   active: boolean;
