@@ -133,14 +133,15 @@ test('an Undo that cannot be written is offered again', async ({ page }) => {
 test('a screen that crashes says so, and comes back with what was typed', async ({ page }) => {
   await card(page, 'Kissa Hoshi').click();
   await field(page, 'Note').fill(NOTE);
-  // The screen writes out the item's date each time that it is drawn.
+  await field(page, 'Shop name').focus();
+  // The screen writes out the item's date each time that it is drawn, whether for the key below or sooner.
   const mend = await page.evaluateHandle(() => {
     const { prototype } = Intl.DateTimeFormat;
     const sound = Object.getOwnPropertyDescriptor(prototype, 'format')!;
     Object.defineProperty(prototype, 'format', { get: () => null });
     return () => void Object.defineProperty(prototype, 'format', sound);
   });
-  await field(page, 'Shop name').press('x');
+  await page.keyboard.press('x');
   await expect(heading(page, 'This screen ran into a problem')).toBeVisible();
 
   await mend.evaluate((run) => run());
