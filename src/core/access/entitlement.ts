@@ -1,4 +1,5 @@
 import { DAY_MS } from '../days';
+import type { Language } from '../language';
 import type { Instant } from '../model';
 import type { Unsubscribe } from '../ports';
 
@@ -19,7 +20,7 @@ export type PurchaseOutcome = { outcome: 'purchased'; entitlement: Entitlement }
 export interface EntitlementService {
   /** False for a service that unlocks Premium without payment, which the Paywall then says. */
   takesMoney: boolean;
-  loadPlans(language: 'en' | 'ja'): Promise<SubscriptionPlan[]>;
+  loadPlans(language: Language): Promise<SubscriptionPlan[]>;
   purchase(planId: string): Promise<PurchaseOutcome>;
   current(): Promise<Entitlement>;
   restore(): Promise<Entitlement>;

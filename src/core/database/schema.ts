@@ -1,4 +1,5 @@
 import type { Generated, Kysely } from 'kysely';
+import type { Language } from '../language';
 import type { Day, Instant, Precision, SourceKind } from '../model';
 
 export type Flag = 0 | 1;
@@ -54,7 +55,7 @@ export interface AppStateTable {
   aiCallsDate: Day | null;
   /** Whether notes may be sent to the backend; null until the user has been asked. */
   noteConsent: Flag | null;
-  language: Generated<'system' | 'en' | 'ja'>;
+  language: Generated<'system' | Language>;
   appearance: Generated<'system' | 'light' | 'dark'>;
   travelMode: Generated<'walking' | 'driving' | 'cycling' | 'transit'>;
   /** Null means the system's own. */

@@ -1,4 +1,5 @@
 import type { Db } from '../database/schema';
+import type { Language } from '../language';
 import type { BuiltInGenre } from '../model';
 import { fold } from '../text/fold';
 
@@ -29,7 +30,7 @@ const IN_JAPANESE: Record<BuiltInGenre, string> = {
   Other: 'その他',
 };
 
-export const genreName = (genre: Genre, language: 'en' | 'ja'): string =>
+export const genreName = (genre: Genre, language: Language): string =>
   genre.builtIn && language === 'ja' ? IN_JAPANESE[genre.name as BuiltInGenre] : genre.name;
 
 /** The genre of this name in either language, whatever its case or width. */

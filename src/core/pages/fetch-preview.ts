@@ -1,4 +1,5 @@
 import type { URL } from 'whatwg-url-minimum';
+import type { Language } from '../language';
 import { isMapLink } from '../links/map/read';
 import { splitLink } from '../links/parts';
 import { isShortLink, sourceKindOf } from '../links/source';
@@ -7,7 +8,7 @@ import { targetOf } from '../links/wrappers';
 import { LIMITS, type SourceKind } from '../model';
 import type { Http } from '../ports';
 import { oneLine, shorten } from '../text/tidy';
-import { getIn, type Get, type Landing, type Language, type Outcome } from './request';
+import { getIn, type Get, type Landing, type Outcome } from './request';
 import type { FetchProblem, FetchResult, Preview } from './result';
 import { isFrontPage, siteOf } from './site';
 import { unwrapInstagramPage } from './sites/instagram';

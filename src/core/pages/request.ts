@@ -1,8 +1,8 @@
 import type { URL } from 'whatwg-url-minimum';
+import type { Language } from '../language';
 import type { Http, HttpFailure, HttpResponse } from '../ports';
 import type { FetchProblem, Preview } from './result';
 
-export type Language = 'en' | 'ja';
 export type Get = (url: string, headers?: Record<string, string>) => Promise<HttpResponse | HttpFailure>;
 export type Outcome = { preview: Preview } | { problem: FetchProblem };
 

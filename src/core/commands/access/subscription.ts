@@ -1,6 +1,7 @@
 import { readAccess, writeEntitlement } from '../../access/access';
 import type { Entitlement, PurchaseOutcome, SubscriptionPlan } from '../../access/entitlement';
 import type { Db } from '../../database/schema';
+import type { Language } from '../../language';
 import { Refusal } from '../../refusal';
 import { transact, type Core } from '../core';
 
@@ -49,7 +50,7 @@ export async function refreshLapsedEntitlement(core: Core): Promise<void> {
 
 export async function loadSubscriptionPlans(
   { entitlements }: Core,
-  language: 'en' | 'ja',
+  language: Language,
 ): Promise<{ plans: SubscriptionPlan[]; takesMoney: boolean }> {
   return {
     plans: await fromService(entitlements.loadPlans(language), SERVICE_TIMEOUT_MS),

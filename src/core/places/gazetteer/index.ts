@@ -1,9 +1,10 @@
+import type { Language } from '../../language';
 import type { Bounds, Point } from '../../model';
 import type { SqlConnection } from '../../ports';
 import { locate } from './geocode';
 import { labelsIn } from './labels';
 import { describe } from './naming';
-import type { GeocodedPlace, Language, MapLabel } from './results';
+import type { GeocodedPlace, MapLabel } from './results';
 import { search } from './search';
 import { hasJapaneseScript } from './spelling';
 

@@ -1,7 +1,8 @@
+import type { Language } from '../../language';
 import type { Bounds } from '../../model';
 import { nameColumn } from './naming';
 import { pointOf, type GazetteerFile } from './places';
-import type { Language, MapLabel } from './results';
+import type { MapLabel } from './results';
 import { KINDS, LAST_LABEL_ZOOM, toUnits } from './schema';
 
 const MOST_LABELS = 80;

@@ -1,5 +1,6 @@
+import type { Language } from '../../language';
 import { isAbroad, type GazetteerFile } from './places';
-import type { Found, GeocodedPlace, Language } from './results';
+import type { Found, GeocodedPlace } from './results';
 
 /** Below this size a city needs its region to be told from its namesakes. */
 const KNOWN_BY_COUNTRY = 250_000;

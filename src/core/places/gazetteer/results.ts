@@ -1,8 +1,6 @@
 import type { Pin, Point } from '../../model';
 import type { Place } from './places';
 
-export type Language = 'en' | 'ja';
-
 export type GeocodedPlace = Pin & { name: string };
 
 /** The lower the `rank`, the more the name deserves its room, as with MapLibre's `symbol-sort-key`. */

@@ -1,11 +1,12 @@
 import { toRomaji } from 'wanakana';
 import { distanceKm } from '../../distance';
+import type { Language } from '../../language';
 import { LIMITS, type Point } from '../../model';
 import { locate } from './geocode';
 import { describe } from './naming';
 import { pinAt } from './pins';
 import { isAbroad, placesBeginning, type GazetteerFile, type IdRange, type NamedPlace } from './places';
-import type { Found, GeocodedPlace, Language } from './results';
+import type { Found, GeocodedPlace } from './results';
 import { romajiKey } from './spelling';
 import { nameKey } from './words';
 
